@@ -1,0 +1,14 @@
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function toRadians(degrees: number): number {
+  return degrees * RADIANS_PER_DEGREE;
+}
+
+export function toDegrees(radians: number): number {
+  return radians / RADIANS_PER_DEGREE;
+}
+
+/** Returns the equivalent angle in [0, 360). */
+export function normalizeDegrees(degrees: number): number {
+  return ((degrees % 360) + 360) % 360;
+}

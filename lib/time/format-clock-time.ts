@@ -1,0 +1,41 @@
+import type { Translator } from '@/locales/get-translator';
+
+import { toWallClockMs } from './time-zone';
+
+export interface ClockFormat {
+  tz: string;
+  uses24HourClock: boolean;
+  t: Translator;
+}
+
+export interface ClockTimeParts {
+  digits: string;
+  /** The AM or PM marker; empty on a 24-hour clock. */
+  period: string;
+}
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatClockTimeParts(
+  instantMs: number,
+  { tz, uses24HourClock, t }: ClockFormat,
+): ClockTimeParts {
+  const wallClock = new Date(toWallClockMs(tz, instantMs));
+  const hour = wallClock.getUTCHours();
+  const minuteDigits = padTwoDigits(wallClock.getUTCMinutes());
+
+  if (uses24HourClock) {
+    return { digits: `${padTwoDigits(hour)}:${minuteDigits}`, period: '' };
+  }
+  return {
+    digits: `${hour % 12 || 12}:${minuteDigits}`,
+    period: t(hour < 12 ? 'calendar.am' : 'calendar.pm'),
+  };
+}
+
+export function formatClockTime(instantMs: number, clockFormat: ClockFormat): string {
+  const { digits, period } = formatClockTimeParts(instantMs, clockFormat);
+  return period ? `${digits} ${period}` : digits;
+}
