@@ -1,0 +1,27 @@
+import presets from '@/data/adhkar/tasbih-phrases.json';
+
+export interface PresetPhrase {
+  textAr: string;
+  transliteration: string;
+  meaning: string;
+}
+
+export const PRESET_PHRASES = presets as [PresetPhrase, ...PresetPhrase[]];
+
+export const MAX_PHRASE_LENGTH = 200;
+
+export type PhraseParseResult = { phrase: string } | { error: 'empty' | 'tooLong' };
+
+/** Returns undefined for a custom phrase. */
+export function findPresetPhrase(phrase: string): PresetPhrase | undefined {
+  return PRESET_PHRASES.find(({ textAr }) => textAr === phrase);
+}
+
+/** Collapses whitespace and otherwise keeps `text` as typed. */
+export function parseCustomPhrase(text: string): PhraseParseResult {
+  const phrase = text.trim().replace(/\s+/g, ' ');
+  // Arabic keyboards and pasted text add direction marks and joiners, which are invisible by themselves.
+  if (/^[\s\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]*$/.test(phrase)) return { error: 'empty' };
+  if ([...phrase].length > MAX_PHRASE_LENGTH) return { error: 'tooLong' };
+  return { phrase };
+}
