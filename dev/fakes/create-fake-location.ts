@@ -19,12 +19,12 @@ function parseParameter(parameter: string): PositionResult | null {
     return { status: parameter };
   }
 
-  const [lat = NaN, lng = NaN] = parameter.split(',').map(Number.parseFloat);
+  const [lat = NaN, lng = NaN, accuracyMeters = 10] = parameter.split(',').map(Number.parseFloat);
   validateCoordinates({ lat, lng });
-  return { status: 'success', coordinates: { lat, lng } };
+  return { status: 'success', coordinates: { lat, lng }, accuracyMeters };
 }
 
-/** @param parameter `<lat>,<lng>`, `denied`, `permission-required`, `disabled` or `timeout`. */
+/** @param parameter `<lat>,<lng>[,<accuracy in metres>]`, `denied`, `permission-required`, `disabled` or `timeout`. */
 export function createFakeLocation(parameter: string | null): FakeLocation {
   let result = parseParameter(parameter ?? DEFAULT_PARAMETER);
 

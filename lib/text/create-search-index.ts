@@ -1,5 +1,5 @@
 import { countEdits } from './count-edits';
-import { listQueryForms, removeAttachedArticle, splitSearchWords } from './search-words';
+import { differsInFinalVowel, listQueryForms, removeAttachedArticle, splitSearchWords } from './search-words';
 
 export interface SearchIndex<Item> {
   /** Returns the items that match every word of `query`, best first. A blank query returns all items. */
@@ -27,7 +27,9 @@ const matchLiterally: Matcher = (queryWord, key) => {
 
 const matchWithTypos: Matcher = (queryWord, key) => {
   const literalCost = matchLiterally(queryWord, key);
-  if (literalCost < Infinity || queryWord.length < MIN_LENGTH_FOR_ONE_EDIT) return literalCost;
+  if (literalCost < Infinity) return literalCost;
+  if (queryWord.length < MIN_LENGTH_FOR_ONE_EDIT)
+    return differsInFinalVowel(queryWord, key) ? EDIT_COST : Infinity;
   return EDIT_COST * countEdits(queryWord, key, queryWord.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2);
 };
 

@@ -1,1 +1,7 @@
-export const location = {} as const;
+export const location = {
+  name: {
+    current: 'الموقع الحالي',
+    last: 'آخر موقع',
+    none: 'حدّد موقعك',
+  },
+} as const;

@@ -1,1 +1,7 @@
-export const location = {} as const;
+export const location = {
+  name: {
+    current: 'Current location',
+    last: 'Last location',
+    none: 'Set location',
+  },
+} as const;

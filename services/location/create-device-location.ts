@@ -18,7 +18,11 @@ async function readDevicePosition(): Promise<PositionResult> {
     accuracy: ACCURACY,
     mayShowUserSettingsDialog: false,
   });
-  return { status: 'success', coordinates: { lat: coords.latitude, lng: coords.longitude } };
+  return {
+    status: 'success',
+    coordinates: { lat: coords.latitude, lng: coords.longitude },
+    accuracyMeters: coords.accuracy,
+  };
 }
 
 export function createDeviceLocation(): LocationService {

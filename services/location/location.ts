@@ -8,7 +8,14 @@ import type { Coordinates } from '@/lib/geo/coordinates';
  */
 export type PositionFailure = 'permission-required' | 'denied' | 'disabled' | 'unavailable';
 
-export type PositionResult = { status: 'success'; coordinates: Coordinates } | { status: PositionFailure };
+export interface PositionFix {
+  status: 'success';
+  coordinates: Coordinates;
+  /** The radius of uncertainty: kilometres when the user shares only an approximate location. */
+  accuracyMeters: number | null;
+}
+
+export type PositionResult = PositionFix | { status: PositionFailure };
 
 export interface LocationService {
   /** Shows the system's permission prompt if it can. `getPosition` reports the outcome. */

@@ -18,15 +18,18 @@ beforeEach(() => {
   jest.clearAllMocks();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 21.4225, longitude: 39.8262 } });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 21.4225, longitude: 39.8262, accuracy: 35 },
+  });
 });
 
 afterEach(() => jest.useRealTimers());
 
-test('returns the coordinates of the fix', async () => {
+test('returns the coordinates and accuracy of the fix', async () => {
   expect(await location.getPosition()).toEqual({
     status: 'success',
     coordinates: { lat: 21.4225, lng: 39.8262 },
+    accuracyMeters: 35,
   });
 });
 
