@@ -7,3 +7,11 @@ export interface AlertTiming {
   id: string;
   fireAtMs: number;
 }
+
+export interface PlannedAlert extends AlertTiming {
+  channel: AlertChannel;
+  title: string;
+  body: string;
+  /** The link path that a tap on the alert opens. */
+  linkPath: string;
+}
