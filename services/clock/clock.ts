@@ -1,0 +1,4 @@
+export type Clock = {
+  /** Returns the current instant in epoch milliseconds. */
+  now(): number;
+};
