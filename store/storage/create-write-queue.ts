@@ -1,0 +1,76 @@
+import type { KeyValueStorage } from '@/services/storage/storage';
+
+export const RETRY_DELAY_MS = 1000;
+export const SLOW_WRITE_THRESHOLD_MS = 1500;
+
+/** A `text` of null removes the key. */
+export type Write = { key: string; text: string | null };
+
+export type WriteQueue = {
+  enqueue(write: Write): void;
+  /** Returns the writes that have not resolved, oldest first. */
+  getPendingWrites(): Write[];
+  /** True from the moment a write fails or is slow until the queue is empty. */
+  isOverdue(): boolean;
+  /** Drops the writes that have not started and resolves when the active one has settled. */
+  discard(): Promise<void>;
+};
+
+/** Applies writes one at a time, in order, and retries a failed write until it succeeds. */
+export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () => void): WriteQueue {
+  let pendingWrites: Write[] = [];
+  let activeAttempt: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isOverdue = false;
+
+  function setOverdue(value: boolean): void {
+    if (value === isOverdue) return;
+    isOverdue = value;
+    onOverdueChange();
+  }
+
+  async function applyWrite({ key, text }: Write): Promise<boolean> {
+    const slowWriteTimer = setTimeout(() => setOverdue(true), SLOW_WRITE_THRESHOLD_MS);
+    try {
+      await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
+      return true;
+    } catch {
+      return false;
+    } finally {
+      clearTimeout(slowWriteTimer);
+    }
+  }
+
+  function startNextWrite(): void {
+    clearTimeout(retryTimer);
+    const [write] = pendingWrites;
+    if (!write) return setOverdue(false);
+
+    activeAttempt = applyWrite(write).then((hasSucceeded) => {
+      activeAttempt = null;
+      if (hasSucceeded) {
+        pendingWrites = pendingWrites.filter((pendingWrite) => pendingWrite !== write);
+        startNextWrite();
+      } else {
+        retryTimer = setTimeout(startNextWrite, RETRY_DELAY_MS);
+        setOverdue(true);
+      }
+    });
+  }
+
+  return {
+    enqueue(write) {
+      // A write holds the whole record, so it supersedes the previous write to the same key.
+      if (pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
+      pendingWrites.push(write);
+      if (!activeAttempt) startNextWrite();
+    },
+    getPendingWrites: () => [...pendingWrites],
+    isOverdue: () => isOverdue,
+    async discard() {
+      pendingWrites = [];
+      await activeAttempt;
+      if (pendingWrites.length === 0) setOverdue(false);
+    },
+  };
+}
