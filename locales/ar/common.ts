@@ -1,1 +1,26 @@
-export const common = {} as const;
+export const common = {
+  appName: 'أشواط',
+  appSubtitle: 'دليل العمرة ومواقيت الصلاة',
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  save: 'حفظ',
+  delete: 'حذف',
+  undo: 'تراجع',
+  reset: 'تصفير',
+  retry: 'أعد المحاولة',
+  loading: 'جارٍ التحميل',
+  clearSearch: 'مسح البحث',
+  openSystemSettings: 'افتح إعدادات الهاتف',
+  unsaved: 'لم يُحفظ آخر عدّ أو تغيير بعد. أبقِ التطبيق مفتوحًا حتى يعيد المحاولة.',
+  readError: {
+    title: 'تعذّرت قراءة بياناتك المحفوظة',
+    message: 'لم يُحذف شيء. أعد المحاولة، وإن تكرر ذلك فأعد تشغيل الهاتف.',
+  },
+  crash: {
+    title: 'حدث خطأ غير متوقع',
+    message: 'عدّك وإعداداتك محفوظة. عد إلى الرئيسية وتابع.',
+    action: 'العودة إلى الرئيسية',
+  },
+  tabs: { home: 'الرئيسية', umrah: 'العمرة', prayerTimes: 'الصلاة', adhkar: 'الأذكار' },
+} as const;

@@ -1,1 +1,26 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Ashwat',
+  appSubtitle: 'Umrah guide and prayer times',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  reset: 'Reset',
+  retry: 'Try again',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  openSystemSettings: 'Open phone settings',
+  unsaved: 'Your last count or change is not saved yet. Keep the app open while it tries again.',
+  readError: {
+    title: 'Could not read your saved data',
+    message: 'Nothing was deleted. Try again, and restart the phone if it keeps happening.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your counts and settings are kept. Go back to Home and carry on.',
+    action: 'Back to Home',
+  },
+  tabs: { home: 'Home', umrah: 'Umrah', prayerTimes: 'Prayers', adhkar: 'Adhkar' },
+} as const;

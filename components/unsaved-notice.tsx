@@ -1,0 +1,27 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectHasOverdueWrites } from '@/store/storage/storage-slice';
+
+/** Shown while a write has failed or is slow. */
+export function UnsavedNotice(): ReactElement | null {
+  const t = useTranslator();
+  const hasOverdueWrites = useAppSelector(selectHasOverdueWrites);
+
+  if (!hasOverdueWrites) return null;
+  return <Notice tone="danger" icon="content-save-alert-outline" message={t('common.unsaved')} />;
+}
+
+/** Speaks the notice. The root calls it once, because every mounted screen renders an UnsavedNotice. */
+export function useUnsavedAnnouncement(): void {
+  const t = useTranslator();
+  const { screenReader } = useServices();
+  const hasOverdueWrites = useAppSelector(selectHasOverdueWrites);
+
+  useEffect(() => {
+    if (hasOverdueWrites) screenReader.announce(t('common.unsaved'));
+  }, [hasOverdueWrites, screenReader, t]);
+}
