@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useUnsavedAnnouncement } from '@/components/unsaved-notice';
+import { useAppDispatch } from '@/hooks/use-store';
+import { watchAppState } from '@/store/device/device-thunks';
+
+import { CrashScreen } from './crash-screen';
+import { AppNavigation } from './navigation/app-navigation';
+
+/** Everything that needs the loaded store. */
+export function RunningApp(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [hasRecovered, setHasRecovered] = useState(false);
+
+  useEffect(() => dispatch(watchAppState()), [dispatch]);
+  useUnsavedAnnouncement();
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasRecovered(true)}>
+      <AppNavigation ignoresLaunchLink={hasRecovered} />
+    </ErrorBoundary>
+  );
+}

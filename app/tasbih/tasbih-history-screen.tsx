@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+
+// Not implemented yet.
+export function TasbihHistoryScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="TasbihHistory" />}>{null}</Screen>;
+}
