@@ -1,0 +1,53 @@
+import * as v from 'valibot';
+
+import { PRAYER_TIME_NAMES, type PrayerDay, type PrayerDayCalculator } from '@/lib/prayer-times/prayer-day';
+import { LANGUAGES, type Language } from '@/lib/text/language';
+import { addDays } from '@/lib/time/civil-date';
+import { getCivilDate } from '@/lib/time/time-zone';
+
+const FUTURE_DAY_COUNT = 30;
+
+const instantSchema = v.pipe(v.string(), v.isoTimestamp());
+
+const prayerDaySchema: v.GenericSchema<PrayerDay> = v.object({
+  ...v.entriesFromList(PRAYER_TIME_NAMES, instantSchema),
+  date: v.pipe(v.string(), v.isoDate()),
+  lat: v.number(),
+  lng: v.number(),
+  tz: v.string(),
+  estimatedTimes: v.array(v.picklist(PRAYER_TIME_NAMES)),
+});
+
+export const widgetCacheSchema = v.object({
+  /** Consecutive days; empty while the app has no location. */
+  prayerDays: v.array(prayerDaySchema),
+  locationName: v.string(),
+  language: v.picklist(LANGUAGES),
+  theme: v.picklist(['system', 'dark', 'light']),
+  uses24HourClock: v.boolean(),
+  hijriOffsetDays: v.number(),
+});
+
+/** Everything that a widget needs while the app is closed. */
+export type WidgetCache = v.InferOutput<typeof widgetCacheSchema>;
+
+export function createEmptyWidgetCache(language: Language): WidgetCache {
+  return {
+    prayerDays: [],
+    locationName: '',
+    language,
+    theme: 'system',
+    uses24HourClock: false,
+    hijriOffsetDays: 0,
+  };
+}
+
+/** Returns yesterday, whose Isha can fall after midnight, today and the next 30 days. */
+export function listWidgetPrayerDays(
+  getPrayerDay: PrayerDayCalculator,
+  tz: string,
+  nowMs: number,
+): PrayerDay[] {
+  const today = getCivilDate(tz, nowMs);
+  return Array.from({ length: FUTURE_DAY_COUNT + 2 }, (_, index) => getPrayerDay(addDays(today, index - 1)));
+}

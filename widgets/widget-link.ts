@@ -1,0 +1,1 @@
+export const WIDGET_LINK = 'ashwat://prayer-times';
