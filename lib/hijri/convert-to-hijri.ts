@@ -13,3 +13,7 @@ export function convertToHijri(isoDate: string): CalendarDate {
 export function convertToAdjustedHijri(isoDate: string, hijriOffsetDays: number): CalendarDate {
   return lookUpHijriDate(toEpochDay(isoDate) + hijriOffsetDays);
 }
+
+export function isInRamadan(isoDate: string, hijriOffsetDays: number): boolean {
+  return convertToAdjustedHijri(isoDate, hijriOffsetDays).month === RAMADAN_MONTH;
+}

@@ -2,8 +2,8 @@ import { type Coordinates, validateCoordinates } from '@/lib/geo/coordinates';
 import { RAMADAN_MONTH } from '@/lib/hijri/convert-to-hijri';
 import { lookUpHijriDate } from '@/lib/hijri/hijri-table';
 import { toRadians } from '@/lib/math/angles';
-import { toEpochDay } from '@/lib/time/civil-date';
-import { getUtcOffsetMinutes } from '@/lib/time/time-zone';
+import { toEpochDay, toIsoInstant } from '@/lib/time/civil-date';
+import { getCivilEpochDay } from '@/lib/time/time-zone';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/lib/time/units';
 
 import { applyMinuteOffsets } from './apply-minute-offsets';
@@ -28,12 +28,7 @@ export interface PrayerDayInput extends Coordinates {
 /** Returns the mean noon at `lng` that falls on the civil date. Near the date line it is on another UTC date. */
 function findMeanNoon(epochDay: number, lng: number, tz: string): number {
   const meanNoon = (epochDay + 0.5 - lng / 360) * MINUTES_PER_DAY;
-  const wallClockMinutes = meanNoon + getUtcOffsetMinutes(tz, meanNoon * MS_PER_MINUTE);
-  return meanNoon + (epochDay - Math.floor(wallClockMinutes / MINUTES_PER_DAY)) * MINUTES_PER_DAY;
-}
-
-function toIsoInstant(epochMinute: number): string {
-  return new Date(epochMinute * MS_PER_MINUTE).toISOString();
+  return meanNoon + (epochDay - getCivilEpochDay(tz, meanNoon * MS_PER_MINUTE)) * MINUTES_PER_DAY;
 }
 
 /**

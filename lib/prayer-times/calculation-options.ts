@@ -54,3 +54,16 @@ export function resolveCalculationOptions({
   }
   return { method, asrShadowFactor, minuteOffsetsByPrayer, hijriOffsetDays };
 }
+
+export function hasMinuteOffsets({ minuteOffsetsByPrayer }: CalculationOptions): boolean {
+  return Object.values(minuteOffsetsByPrayer).some(Boolean);
+}
+
+export function areDefaultOptions(options: CalculationOptions): boolean {
+  return (
+    options.method === DEFAULT_CALCULATION_OPTIONS.method &&
+    options.asrShadowFactor === DEFAULT_CALCULATION_OPTIONS.asrShadowFactor &&
+    options.hijriOffsetDays === DEFAULT_CALCULATION_OPTIONS.hijriOffsetDays &&
+    !hasMinuteOffsets(options)
+  );
+}

@@ -1,4 +1,5 @@
-import { MS_PER_DAY } from './units';
+import { padTwoDigits } from './pad-two-digits';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_DAY } from './units';
 
 /** A date in the Gregorian or the Hijri calendar. `month` and `day` start at 1. */
 export interface CalendarDate {
@@ -21,7 +22,16 @@ export function toEpochDay(isoDate: string): number {
 }
 
 export function toIsoDate(epochDay: number): string {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(epochDay * MS_PER_DAY);
+  return `${date.getUTCFullYear()}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
+}
+
+/** Equals `Date.prototype.toISOString` for a whole minute, and is several times faster. */
+export function toIsoInstant(epochMinute: number): string {
+  const epochDay = Math.floor(epochMinute / MINUTES_PER_DAY);
+  const minuteOfDay = epochMinute - epochDay * MINUTES_PER_DAY;
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  return `${toIsoDate(epochDay)}T${padTwoDigits(hour)}:${padTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}:00.000Z`;
 }
 
 export function addDays(isoDate: string, dayCount: number): string {

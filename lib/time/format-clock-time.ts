@@ -1,5 +1,6 @@
 import type { Translator } from '@/locales/get-translator';
 
+import { padTwoDigits } from './pad-two-digits';
 import { toWallClockMs } from './time-zone';
 
 export interface ClockFormat {
@@ -12,10 +13,6 @@ export interface ClockTimeParts {
   digits: string;
   /** The AM or PM marker; empty on a 24-hour clock. */
   period: string;
-}
-
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 export function formatClockTimeParts(

@@ -1,6 +1,6 @@
 import type { Translator } from '@/locales/get-translator';
 
-import { padTwoDigits } from './format-clock-time';
+import { padTwoDigits } from './pad-two-digits';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from './units';
 
 /**

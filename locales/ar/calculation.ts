@@ -1,1 +1,47 @@
-export const calculation = {} as const;
+export const calculation = {
+  title: 'حساب المواقيت',
+  previewTitle: 'مواقيت اليوم',
+  label: {
+    separator: '، ',
+    hanafiAsr: 'العصر الحنفي',
+    adjustedTimes: 'مواقيت معدّلة',
+    adjustedHijriDate: 'تاريخ هجري معدّل',
+  },
+  methodTitle: 'طريقة الحساب',
+  methods: {
+    'umm-al-qura': { name: 'أم القرى', region: 'المملكة العربية السعودية' },
+    'muslim-world-league': { name: 'رابطة العالم الإسلامي', region: 'أوروبا والشرق الأقصى' },
+    egyptian: { name: 'الهيئة المصرية للمساحة', region: 'مصر وأفريقيا وبلاد الشام' },
+    karachi: { name: 'كراتشي', region: 'باكستان والهند وبنغلاديش' },
+    isna: { name: 'أمريكا الشمالية (إسنا)', region: 'الولايات المتحدة وكندا' },
+    indonesia: { name: 'إندونيسيا', region: 'إندونيسيا وماليزيا وسنغافورة' },
+  },
+  methodAngles: 'الفجر {{fajrDegrees}}°، العشاء {{ishaDegrees}}°',
+  methodInterval: 'الفجر {{fajrDegrees}}°، العشاء بعد {{ishaMinutes}} دقيقة',
+  asr: {
+    title: 'وقت العصر',
+    1: { name: 'الجمهور', description: 'حين يصير ظل الشيء مثله (المالكية والشافعية والحنابلة)' },
+    2: { name: 'الحنفية', description: 'حين يصير ظل الشيء مثليه' },
+  },
+  offsets: {
+    title: 'التعديل بالدقائق',
+    description: 'لمطابقة مسجدك، تقديمًا أو تأخيرًا حتى 30 دقيقة.',
+    increase: 'تأخير {{prayer}} دقيقة',
+    decrease: 'تقديم {{prayer}} دقيقة',
+    earlyMaghribWarning: 'يظهر المغرب الآن قبل غروب الشمس، فلا تصلِّ ولا تفطر حتى تغرب.',
+    lateFajrWarning: 'يظهر الفجر الآن بعد وقته المحسوب، فأمسك قبل الوقت المعروض إن كنت صائمًا.',
+  },
+  hijriOffset: {
+    title: 'التاريخ الهجري',
+    description: 'لموافقة رؤية الهلال في بلدك، بزيادة أو نقص حتى يومين. ويتبعه دخول رمضان.',
+    increase: 'زيادة التاريخ الهجري يومًا',
+    decrease: 'إنقاص التاريخ الهجري يومًا',
+  },
+  restoreDefaults: 'استعادة الإعدادات الافتراضية',
+  offer: {
+    title: 'هل تريد المواقيت الرسمية؟',
+    message: 'تعتمد مساجد المملكة تقويم أم القرى، ومواقيتك الآن مضبوطة على: {{label}}.',
+    accept: 'اعتمد المواقيت الرسمية',
+    decline: 'أبقِ إعداداتي',
+  },
+} as const;
