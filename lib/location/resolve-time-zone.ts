@@ -2,7 +2,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import { calculateDestination } from '@/lib/geo/calculate-destination';
 import type { Coordinates } from '@/lib/geo/coordinates';
-import { getUtcOffsetMinutes } from '@/lib/time/time-zone';
+import { isTimeZone } from '@/lib/time/is-time-zone';
 
 import { findNearestCity } from './find-nearest-city';
 
@@ -19,16 +19,6 @@ function isZoneNearby(tz: string, coordinates: Coordinates): boolean {
   );
 }
 
-/** A phone's zone database can predate a zone's name, and `Intl` then throws a RangeError. */
-function isZoneSupported(tz: string): boolean {
-  try {
-    getUtcOffsetMinutes(tz, 0);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /**
  * Returns the IANA zone at `coordinates`, offline. The lookup is coarse at borders, so a bundled city
  * within 5 km takes precedence over it, and so does `deviceTz` where that zone occurs within 25 km.
@@ -38,5 +28,6 @@ export function resolveTimeZone(coordinates: Coordinates, deviceTz: string): str
   if (city) return city.tz;
 
   const tz = lookUpTimeZone(coordinates.lat, coordinates.lng);
-  return isZoneNearby(deviceTz, coordinates) || !isZoneSupported(tz) ? deviceTz : tz;
+  // The zone database of an older phone can predate the name that the lookup returns.
+  return isZoneNearby(deviceTz, coordinates) || !isTimeZone(tz) ? deviceTz : tz;
 }

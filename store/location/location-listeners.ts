@@ -1,4 +1,11 @@
+import { appOpened } from '@/store/device/device-slice';
 import type { AppStartListening } from '@/store/store-types';
 
-// Not implemented yet.
-export function registerLocationListeners(_startListening: AppStartListening): void {}
+import { refreshLocation } from './location-thunks';
+
+export function registerLocationListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: appOpened,
+    effect: (_action, { dispatch }) => dispatch(refreshLocation()),
+  });
+}

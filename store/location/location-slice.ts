@@ -1,4 +1,43 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-// Not implemented yet.
-export const locationSlice = createSlice({ name: 'location', initialState: {}, reducers: {} });
+import type { PositionFailure } from '@/services/location/location';
+import { settingsChanged } from '@/store/settings/settings-slice';
+
+/** The state of GPS reads, which is not persisted. The location itself is in the settings. */
+export interface LocationState {
+  /** Only the result of this request may change the location. */
+  pendingRequestId: string | null;
+  /** Why the latest read gave no fix. */
+  failure: PositionFailure | null;
+}
+
+const initialState: LocationState = { pendingRequestId: null, failure: null };
+
+export const locationSlice = createSlice({
+  name: 'location',
+  initialState,
+  reducers: {
+    positionRequested(state, action: PayloadAction<string>) {
+      state.pendingRequestId = action.payload;
+    },
+    positionRequestFailed(state, action: PayloadAction<PositionFailure>) {
+      state.pendingRequestId = null;
+      state.failure = action.payload;
+    },
+    positionRequestCancelled(state) {
+      state.pendingRequestId = null;
+    },
+  },
+  extraReducers: (builder) => {
+    // A new location, from a fix or from the picker, supersedes the pending request and the failure.
+    builder.addCase(settingsChanged, (state, { payload }) => (payload.locationMode ? initialState : state));
+  },
+  selectors: {
+    selectPendingRequestId: (state) => state.pendingRequestId,
+    selectIsLocating: (state) => state.pendingRequestId !== null,
+    selectPositionFailure: (state) => state.failure,
+  },
+});
+
+export const { positionRequested, positionRequestFailed, positionRequestCancelled } = locationSlice.actions;
+export const { selectPendingRequestId, selectIsLocating, selectPositionFailure } = locationSlice.selectors;

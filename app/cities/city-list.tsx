@@ -1,0 +1,79 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { SectionTitle } from '@/components/ui/section-title';
+import { SPACING } from '@/constants/layout';
+import { useLanguage, useTranslator } from '@/hooks/use-appearance';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { getLocalizedName } from '@/lib/location/cities';
+import { listPickerItems, type PickerItem } from '@/lib/location/list-picker-items';
+
+import { CityRow } from './city-row';
+import { CityShortcuts } from './city-shortcuts';
+import { GpsOption } from './gps-option';
+
+type CityListProps = { query: string; onSelectCity(cityId: string): void; onLocated(): void };
+
+function getItemKey(item: PickerItem): string {
+  return item.type === 'city' ? item.city.id : `region-${item.region.id}`;
+}
+
+export function CityList({ query, onSelectCity, onLocated }: CityListProps): ReactElement {
+  const t = useTranslator();
+  const language = useLanguage();
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<PickerItem>>(null);
+  const items = useMemo(() => listPickerItems(query), [query]);
+  const isGroupedByRegion = items[0]?.type === 'region';
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function renderItem({ item }: { item: PickerItem }): ReactElement {
+    if (item.type === 'city') return <CityRow {...item} onSelect={onSelectCity} />;
+    return (
+      <View style={styles.regionHeading}>
+        <SectionTitle title={getLocalizedName(item.region, language)} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={(item) => item.type}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Otherwise the list follows a row that moves down when the results change.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
+      ListHeaderComponent={
+        isGroupedByRegion ? (
+          <View style={styles.options}>
+            <GpsOption onLocated={onLocated} />
+            <CityShortcuts onSelect={onSelectCity} />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        <View style={styles.options}>
+          <EmptyState
+            icon="map-search-outline"
+            title={t('location.picker.empty.title')}
+            message={t('location.picker.empty.message')}
+          />
+          <GpsOption onLocated={onLocated} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.md },
+  regionHeading: { paddingVertical: SPACING.sm },
+});
