@@ -1,1 +1,40 @@
-export const recitation = {} as const;
+export const recitation = {
+  meaning: 'المعنى (ليس ترجمة رسمية)',
+  source: 'المصدر: {{label}}',
+  repeat_zero: '{{count}} مرة',
+  repeat_one: 'مرة واحدة',
+  repeat_two: 'مرتان',
+  repeat_few: '{{count}} مرات',
+  repeat_many: '{{count}} مرة',
+  repeat_other: '{{count}} مرة',
+  ihramFigures: {
+    cloths: 'الرجل: إزار ورداء يغطي الكتفين',
+    dress: 'المرأة: ثياب ساترة بأي لون',
+  },
+  tawafPlan: {
+    description:
+      'مخطط الطواف من الأعلى. يبدأ كل شوط من الحجر الأسود، ويمر بمقام إبراهيم، ثم من وراء الحِجْر، ثم بالركن اليماني، والكعبة عن يسارك.',
+    direction: 'عكس عقارب الساعة، والكعبة عن يسارك',
+    blackStone: 'الحجر الأسود: بداية كل شوط ونهايته',
+    maqam: 'مقام إبراهيم',
+    hijr: 'الحِجْر: طُف من وراء جداره',
+    yemeniCorner: 'الركن اليماني',
+  },
+  saiPlan: {
+    description: 'مخطط السعي. يبدأ من الصفا وينتهي عند المروة، والعلمان الأخضران أقرب إلى الصفا.',
+    safa: 'الصفا',
+    marwah: 'المروة',
+    start: 'البداية',
+    finish: 'النهاية',
+    oddRounds: 'الأشواط 1 و3 و5 و7: إلى المروة',
+    evenRounds: 'الأشواط 2 و4 و6: إلى الصفا',
+    greenMarkers: 'العلمان الأخضران',
+    'to-marwah': 'المخطط: الاتجاه نحو المروة',
+    'to-safa': 'المخطط: الاتجاه نحو الصفا',
+  },
+  tahallulFigures: {
+    shave: 'الرجل: يحلق رأسه كله',
+    shorten: 'أو يقصّر من جميعه',
+    braid: 'المرأة: تقصّ قدر أنملة',
+  },
+} as const;
