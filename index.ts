@@ -7,6 +7,7 @@ import { registerBackgroundRefresh } from '@/services/background-refresh/registe
 import { createDeviceServices } from '@/services/create-device-services';
 import { createAppStore } from '@/store/create-app-store';
 import { refreshInBackground } from '@/store/refresh-in-background';
+import { registerWidgets } from '@/widgets/register-widgets';
 
 // The screens and the background task share one store, so that their alert rescheduling is serialised.
 const services = createDeviceServices();
@@ -14,4 +15,5 @@ const store = createAppStore(services);
 
 void preventAutoHideAsync();
 registerBackgroundRefresh(() => refreshInBackground(store));
+registerWidgets();
 registerRootComponent(() => createElement(AppRoot, { services, store }));

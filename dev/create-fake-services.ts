@@ -5,6 +5,7 @@ import { createFakeAlertScheduler } from './fakes/create-fake-alert-scheduler';
 import { createFakeClock } from './fakes/create-fake-clock';
 import { createFakeCompass } from './fakes/create-fake-compass';
 import { createFakeLocation } from './fakes/create-fake-location';
+import { createFakeWidgetPublisher } from './fakes/create-fake-widget-publisher';
 import { createMemoryStorage } from './fakes/create-memory-storage';
 import {
   createFakeAppState,
@@ -45,5 +46,6 @@ export function createFakeServices(options: FakeServiceOptions) {
     systemSettings: createFakeSystemSettings(
       options.timeSettings ?? { timeZone: 'Asia/Riyadh', uses24HourClock: false },
     ),
+    widgetPublisher: createFakeWidgetPublisher(),
   } satisfies Services;
 }

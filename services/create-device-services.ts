@@ -9,6 +9,7 @@ import { createDeviceLocation } from './location/create-device-location';
 import { createDeviceScreenReader } from './screen-reader/create-device-screen-reader';
 import { createDeviceStorage } from './storage/create-device-storage';
 import { createDeviceSystemSettings } from './system-settings/create-device-system-settings';
+import { createDeviceWidgetPublisher } from './widget-publisher/create-device-widget-publisher';
 import type { Services } from './services';
 
 export function createDeviceServices(): Services {
@@ -24,5 +25,6 @@ export function createDeviceServices(): Services {
     screenReader: createDeviceScreenReader(),
     storage: createDeviceStorage(),
     systemSettings: createDeviceSystemSettings(),
+    widgetPublisher: createDeviceWidgetPublisher(),
   };
 }

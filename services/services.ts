@@ -9,6 +9,7 @@ import type { LocationService } from './location/location';
 import type { ScreenReader } from './screen-reader/screen-reader';
 import type { KeyValueStorage } from './storage/storage';
 import type { SystemSettings } from './system-settings/system-settings';
+import type { WidgetPublisher } from './widget-publisher/widget-publisher';
 
 /** Every device capability. An entry point builds this object and hands it to the store and the root component. */
 export type Services = {
@@ -23,4 +24,5 @@ export type Services = {
   screenReader: ScreenReader;
   storage: KeyValueStorage;
   systemSettings: SystemSettings;
+  widgetPublisher: WidgetPublisher;
 };
