@@ -38,7 +38,7 @@ export const DARK_THEME: Theme = {
     text: '#FAFAFA',
     textSecondary: '#C5D2CD',
     accent: '#6FE0B1',
-    accentSurface: 'rgba(111,224,177,0.14)',
+    accentSurface: 'rgba(111,224,177,0.11)',
     gold: '#F5CD5C',
     goldSurface: 'rgba(245,205,92,0.12)',
     onGold: '#1C171F',
