@@ -1,1 +1,3 @@
-export const home = {} as const;
+export const home = {
+  shortcuts: { qibla: 'القبلة', tasbih: 'المسبحة', prohibitions: 'المحظورات' },
+} as const;

@@ -1,1 +1,31 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'الإعدادات',
+  display: 'اللغة والمظهر',
+  language: 'اللغة',
+  languageNames: { ar: 'العربية', en: 'English' },
+  fontSize: 'حجم الخط',
+  fontSizes: { normal: 'عادي', large: 'كبير', largest: 'الأكبر' },
+  theme: 'المظهر',
+  themes: { system: 'تلقائي', dark: 'داكن', light: 'فاتح' },
+  themeHint: 'الفاتح أوضح تحت الشمس',
+  prayerTimes: 'مواقيت الصلاة',
+  calculation: 'حساب المواقيت',
+  widgets: 'الأدوات المصغّرة',
+  widgetsHint: 'المواقيت على الشاشة الرئيسية وشاشة القفل',
+  worship: 'العمرة والعدّادات',
+  pilgrim: 'اعرض الإرشادات المناسبة',
+  haptics: 'الاهتزاز',
+  hapticsHint: 'اهتزاز قصير مع كل عدّة',
+  app: 'التطبيق',
+  about: 'عن أشواط',
+  aboutHint: 'الخصوصية والمصادر والتراخيص',
+  clear: {
+    row: 'مسح جميع البيانات',
+    title: 'مسح جميع البيانات؟',
+    message:
+      'سيُحذف سجل العمرات وأشواطها، وسجل التسبيح، وتقدّمك في الأذكار، وأدعيتك، وتُلغى التنبيهات، وتعود الإعدادات إلى أصلها. لا يمكن التراجع عن ذلك.',
+    ihramWarning: 'لديك عمرة لم تكتمل، وحذفها من التطبيق لا يُنهي إحرامك.',
+    confirm: 'احذف كل شيء',
+    failed: 'تعذّر مسح البيانات. أعد المحاولة.',
+  },
+} as const;

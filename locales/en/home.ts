@@ -1,1 +1,3 @@
-export const home = {} as const;
+export const home = {
+  shortcuts: { qibla: 'Qibla', tasbih: 'Tasbih', prohibitions: 'Prohibitions' },
+} as const;

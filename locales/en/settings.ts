@@ -1,1 +1,31 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  display: 'Language and display',
+  language: 'Language',
+  languageNames: { ar: 'العربية', en: 'English' },
+  fontSize: 'Font size',
+  fontSizes: { normal: 'Normal', large: 'Large', largest: 'Largest' },
+  theme: 'Theme',
+  themes: { system: 'System', dark: 'Dark', light: 'Light' },
+  themeHint: 'Light is easier to read in the sun',
+  prayerTimes: 'Prayer times',
+  calculation: 'Prayer calculation',
+  widgets: 'Widgets',
+  widgetsHint: 'Prayer times on the home and lock screens',
+  worship: 'Umrah and counters',
+  pilgrim: 'Show the guidance for',
+  haptics: 'Haptics',
+  hapticsHint: 'A short vibration with each count',
+  app: 'App',
+  about: 'About Ashwat',
+  aboutHint: 'Privacy, sources and licences',
+  clear: {
+    row: 'Clear all data',
+    title: 'Clear all data?',
+    message:
+      'This deletes your Umrahs and their rounds, tasbih history, adhkar progress and your supplications, cancels all alerts and resets the settings. It cannot be undone.',
+    ihramWarning: 'You have an Umrah in progress. Clearing it from the app does not end your Ihram.',
+    confirm: 'Delete everything',
+    failed: 'The data could not be cleared. Try again.',
+  },
+} as const;
