@@ -4,19 +4,19 @@ export const ROUNDS_PER_RITE = 7;
 
 const RAPID_COUNT_INTERVAL_MS = 10_000;
 
-export const IsoTimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
-const RoundLogSchema = v.object({
+const roundLogSchema = v.object({
   id: v.string(),
   round: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(ROUNDS_PER_RITE)),
-  at: IsoTimestampSchema,
+  at: timestampSchema,
   undone: v.boolean(),
 });
 
-export type RoundLog = v.InferOutput<typeof RoundLogSchema>;
+export type RoundLog = v.InferOutput<typeof roundLogSchema>;
 
-export const RoundLogsSchema = v.pipe(
-  v.array(RoundLogSchema),
+export const roundLogsSchema = v.pipe(
+  v.array(roundLogSchema),
   v.check(
     (logs) => listCompletedRounds(logs).every((log, index) => log.round === index + 1),
     'The logs that are not undone must be numbered consecutively from round 1.',

@@ -3,34 +3,34 @@ import * as v from 'valibot';
 import {
   appendRound,
   countRounds,
-  IsoTimestampSchema,
+  timestampSchema,
   markAllRoundsUndone,
   markLastRoundUndone,
   ROUNDS_PER_RITE,
-  RoundLogsSchema,
+  roundLogsSchema,
   type RoundInput,
   type RoundLog,
 } from './round-logs';
 import { isCountedStage, type CountedStage, type Stage } from './stage';
 
-const NullableTimestampSchema = v.nullable(IsoTimestampSchema);
+const nullableTimestampSchema = v.nullable(timestampSchema);
 
 /** A session contains its stage progress and round logs, so that any change is one atomic write. */
-export const UmrahSessionSchema = v.object({
+export const umrahSessionSchema = v.object({
   id: v.string(),
-  startedAt: IsoTimestampSchema,
-  endedAt: NullableTimestampSchema,
+  startedAt: timestampSchema,
+  endedAt: nullableTimestampSchema,
   status: v.picklist(['active', 'completed', 'abandoned']),
   doneAt: v.object({
-    ihram: NullableTimestampSchema,
-    tawaf: NullableTimestampSchema,
-    sai: NullableTimestampSchema,
-    tahallul: NullableTimestampSchema,
+    ihram: nullableTimestampSchema,
+    tawaf: nullableTimestampSchema,
+    sai: nullableTimestampSchema,
+    tahallul: nullableTimestampSchema,
   }),
-  roundLogs: v.object({ tawaf: RoundLogsSchema, sai: RoundLogsSchema }),
+  roundLogs: v.object({ tawaf: roundLogsSchema, sai: roundLogsSchema }),
 });
 
-export type UmrahSession = v.InferOutput<typeof UmrahSessionSchema>;
+export type UmrahSession = v.InferOutput<typeof umrahSessionSchema>;
 
 // Every transition below returns `session` itself when it does not apply.
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { appendRound, isLastCountRapid, markLastRoundUndone, RoundLogsSchema } from '@/lib/umrah/round-logs';
+import { appendRound, isLastCountRapid, markLastRoundUndone, roundLogsSchema } from '@/lib/umrah/round-logs';
 
 function createLogs(...timesMs) {
   return timesMs.reduce((logs, atMs, index) => appendRound(logs, { id: `log-${index}`, atMs }), []);
@@ -35,5 +35,5 @@ test('a clock set back by an hour does not make a round rapid', () => {
 test('the schema rejects logs that count the same round twice', () => {
   const [log] = createLogs(0);
 
-  expect(v.is(RoundLogsSchema, [log, log])).toBe(false);
+  expect(v.is(roundLogsSchema, [log, log])).toBe(false);
 });

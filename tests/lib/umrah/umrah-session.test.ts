@@ -6,7 +6,7 @@ import {
   addRound,
   countCompletedRounds,
   markStageDone,
-  UmrahSessionSchema,
+  umrahSessionSchema,
   undoAllRounds,
   undoLastRound,
   unmarkStageDone,
@@ -89,7 +89,7 @@ describe('undo and reset', () => {
 
         expect(countCompletedRounds(session, 'sai')).toBe(expectedCount);
         expect(session.doneAt.sai !== null).toBe(expectedCount === 7);
-        expect(v.is(UmrahSessionSchema, session)).toBe(true);
+        expect(v.is(umrahSessionSchema, session)).toBe(true);
       }),
     );
   });
