@@ -8,7 +8,7 @@ type MonthNumber = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12;
 type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 export function formatMonthName(calendarSystem: CalendarSystem, month: number, t: Translator): string {
-  return t(`calendar.months.${calendarSystem}.${month as MonthNumber}`);
+  return t(`calendar.months.${calendarSystem}.month${month as MonthNumber}`);
 }
 
 /** Example: "15 January 2027". */
@@ -23,5 +23,5 @@ export function formatHijriDate({ year, month, day }: CalendarDate, t: Translato
 }
 
 export function formatWeekday(isoDate: string, t: Translator): string {
-  return t(`calendar.weekdays.${getWeekdayIndex(isoDate) as WeekdayIndex}`);
+  return t(`calendar.weekdays.day${getWeekdayIndex(isoDate) as WeekdayIndex}`);
 }

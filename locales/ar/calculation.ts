@@ -20,8 +20,8 @@ export const calculation = {
   methodInterval: 'الفجر {{fajrDegrees}}°، العشاء بعد {{ishaMinutes}} دقيقة',
   asr: {
     title: 'وقت العصر',
-    1: { name: 'الجمهور', description: 'حين يصير ظل الشيء مثله (المالكية والشافعية والحنابلة)' },
-    2: { name: 'الحنفية', description: 'حين يصير ظل الشيء مثليه' },
+    standard: { name: 'الجمهور', description: 'حين يصير ظل الشيء مثله (المالكية والشافعية والحنابلة)' },
+    hanafi: { name: 'الحنفية', description: 'حين يصير ظل الشيء مثليه' },
   },
   offsets: {
     title: 'التعديل بالدقائق',

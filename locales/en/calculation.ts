@@ -20,8 +20,8 @@ export const calculation = {
   methodInterval: 'Fajr {{fajrDegrees}}°, Isha after {{ishaMinutes}} min',
   asr: {
     title: 'Asr',
-    1: { name: 'Standard', description: 'A shadow as long as its object (Maliki, Shafi‘i, Hanbali)' },
-    2: { name: 'Hanafi', description: 'A shadow twice as long as its object' },
+    standard: { name: 'Standard', description: 'A shadow as long as its object (Maliki, Shafi‘i, Hanbali)' },
+    hanafi: { name: 'Hanafi', description: 'A shadow twice as long as its object' },
   },
   offsets: {
     title: 'Adjust by minutes',
