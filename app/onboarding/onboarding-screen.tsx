@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { RootScreenProps } from '@/app/navigation/routes';
+import { LanguageSwitch } from '@/components/language-switch';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/layout';
-import { useLanguage, useTranslator } from '@/hooks/use-appearance';
+import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { positionRequestCancelled, selectIsLocating } from '@/store/location/location-slice';
 import { switchToGps } from '@/store/location/location-thunks';
-import { settingsChanged } from '@/store/settings/settings-slice';
 
 import { FeatureList } from './feature-list';
 import { WelcomeHero } from './welcome-hero';
 
-const LANGUAGE_SEGMENTS = [
-  { value: 'ar', label: 'العربية' },
-  { value: 'en', label: 'English', testID: 'onboarding-language-en' },
-] as const;
-
 /** The first location completes onboarding, and the navigator then replaces this screen with Home. */
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
   const t = useTranslator();
-  const language = useLanguage();
   const dispatch = useAppDispatch();
   const isLocating = useAppSelector(selectIsLocating);
 
@@ -40,14 +33,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
 
   return (
     <Screen
-      header={
-        <SegmentedControl
-          label={t('location.onboarding.language')}
-          segments={LANGUAGE_SEGMENTS}
-          value={language}
-          onChange={(lang) => dispatch(settingsChanged({ lang }))}
-        />
-      }
+      header={<LanguageSwitch />}
       footer={
         <>
           <Button
@@ -69,11 +55,9 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
     >
       <WelcomeHero />
       <FeatureList />
-      <View style={styles.purpose}>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('location.onboarding.locationPurpose')}
-        </AppText>
-      </View>
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.purpose}>
+        {t('location.onboarding.locationPurpose')}
+      </AppText>
     </Screen>
   );
 }

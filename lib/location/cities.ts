@@ -32,7 +32,7 @@ export interface Country extends NamedRecord {
 
 export const SAUDI_COUNTRY_ID = 'SA';
 
-/** Ordered by region, larger cities first. Search results of equal rank keep this order. */
+/** Ordered by region, with a region's principal cities first. */
 export const CITIES: readonly City[] = [...saudiCities, ...worldCities];
 
 export const REGIONS: readonly Region[] = regions;

@@ -8,6 +8,17 @@ const AREA_TYPE_WORDS = /(^| )(مدينه|محافظه|منطقه|المنطقه
 
 let cityIndex: SearchIndex<City> | undefined;
 
+/** Takes the first city of every region, then the second, so that "ma" ranks Madinah above Maysan. */
+function listCitiesByProminence(): City[] {
+  const citiesByRank: City[][] = [];
+  let rank = 0;
+  CITIES.forEach((city, index) => {
+    rank = city.region === CITIES[index - 1]?.region ? rank + 1 : 0;
+    (citiesByRank[rank] ??= []).push(city);
+  });
+  return citiesByRank.flat();
+}
+
 function getSearchFields(city: City): string[][] {
   const country = getCountry(city);
   return [
@@ -18,7 +29,7 @@ function getSearchFields(city: City): string[][] {
 
 /** Searches names, aliases, regions and countries in both languages. The first call builds the index. */
 export function searchCities(query: string): City[] {
-  cityIndex ??= createSearchIndex(CITIES, getSearchFields);
+  cityIndex ??= createSearchIndex(listCitiesByProminence(), getSearchFields);
   const cities = cityIndex.search(query);
   if (cities.length > 0) return cities;
 

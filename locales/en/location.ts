@@ -35,7 +35,7 @@ export const location = {
   },
   picker: {
     title: 'Pick a city',
-    search: 'Search city or country',
+    search: 'City or country',
     chosenCity: 'Your city',
     empty: {
       title: 'No city found',
@@ -43,10 +43,9 @@ export const location = {
     },
   },
   onboarding: {
-    language: 'Language',
     umrah: { title: 'Your Umrah, step by step', description: 'Rites, supplications and a round counter' },
     prayer: { title: 'Umm al-Qura prayer times', description: 'With the Qibla, adhkar and tasbih' },
     privacy: { title: 'Works without internet', description: 'No account, no ads, no data collected' },
-    locationPurpose: 'Your location sets the prayer times and the Qibla. It never leaves your phone.',
+    locationPurpose: 'Your location sets the prayer times and the Qibla.\nIt never leaves your phone.',
   },
 } as const;

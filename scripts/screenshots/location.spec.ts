@@ -26,7 +26,7 @@ test('city picker', async ({ open, capture, scroll, page }) => {
   await capture('cities-scrolled');
   await page.getByTestId('city-search').fill('ma');
   await capture('cities-results');
-  await page.getByTestId('city-search').fill('Atlantis');
+  await page.getByTestId('city-search').fill('Timbuktu');
   await capture('cities-empty');
 });
 

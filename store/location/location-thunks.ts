@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { getCity } from '@/lib/location/cities';
 import { applyFix, createCitySettings, type LocationSettings } from '@/lib/location/location-settings';
+import { getTranslator } from '@/locales/get-translator';
 import type { PositionResult } from '@/services/location/location';
 import { selectDeviceTimeZone, selectIsInForeground } from '@/store/device/device-slice';
 import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
@@ -12,6 +13,7 @@ import {
   positionRequested,
   positionRequestFailed,
   selectPendingRequestId,
+  selectPositionFailure,
 } from './location-slice';
 
 /** `cancelled`: the result was discarded, as a later request, a city choice or Clear all data came first. */
@@ -58,10 +60,20 @@ export function refreshLocation(): AppThunk<Promise<void>> {
 
 /** Asks for permission and takes a fix. The mode changes to GPS only if a fix arrives. */
 export function switchToGps(): AppThunk<Promise<LocateOutcome>> {
-  return (dispatch, _getState, { services: { location } }) => {
+  return async (dispatch, getState, { services: { location, screenReader } }) => {
     // `getPosition` also reports the state in which a rejected prompt left the permission.
     const getPosition = (): Promise<PositionResult> => location.getPosition();
-    return dispatch(applyPositionResult(location.requestPermission().then(getPosition, getPosition)));
+    const outcome = await dispatch(
+      applyPositionResult(location.requestPermission().then(getPosition, getPosition)),
+    );
+
+    const failure = selectPositionFailure(getState());
+    if (outcome === 'failure' && failure) {
+      screenReader.announce(
+        getTranslator(selectSettings(getState()).lang)(`location.failure.${failure}.title`),
+      );
+    }
+    return outcome;
   };
 }
 

@@ -36,6 +36,10 @@ test.each([
   expect(new Set(searchCities(query))).toEqual(new Set(CITIES.filter((city) => city[property] === id)));
 });
 
+test('principal cities come first among equal matches', () => {
+  expect(searchIds('ma').slice(0, 2)).toEqual(['makkah', 'madinah']);
+});
+
 test('a city that shares its name with a region is listed alone', () => {
   expect(searchIds('مكة')).toEqual(['makkah']);
 });

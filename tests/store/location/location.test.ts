@@ -83,6 +83,14 @@ describe('in city mode', () => {
     expect(selectPositionFailure(store.getState())).toBe('denied');
   });
 
+  test('a failed switch to GPS is announced to screen readers', async () => {
+    const { store, services } = await openTestStore({ location: 'disabled' });
+
+    await store.dispatch(switchToGps());
+
+    expect(services.screenReader.announcements).toEqual(['Location is switched off on this phone']);
+  });
+
   test('a permission prompt that rejects ends the request', async () => {
     const { store, services } = await openTestStore({ location: 'permission-required' });
     services.location.requestPermission = () => Promise.reject(new Error('No current activity'));
