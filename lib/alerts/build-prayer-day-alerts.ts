@@ -78,7 +78,7 @@ function buildAdhkarAlert(prayerDay: PrayerDay, window: AdhkarWindow, language: 
     channel: 'adhkar',
     title: getTranslator(language)(`alerts.messages.adhkarTitle.${window}`),
     body: getDailyDhikr(window, prayerDay.date, language),
-    linkPath: '/adhkar',
+    linkPath: `/adhkar/${window}`,
   };
 }
 

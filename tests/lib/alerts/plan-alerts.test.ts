@@ -121,7 +121,7 @@ describe('reminders', () => {
 
     expect(findById(plan, `adhkar-2027-01-16-${window}`)).toMatchObject({
       fireAtMs: Date.parse(MAKKAH.getPrayerDay('2027-01-16')[prayerName]) + 30 * MS_PER_MINUTE,
-      linkPath: '/adhkar',
+      linkPath: `/adhkar/${window}`,
     });
   });
 
