@@ -5,7 +5,7 @@ export const miqat = {
   rulingsHeading: 'من أين أُحرم؟',
   flight: {
     title: 'تذكير الطائرة',
-    description: 'أين تهبط طائرتك؟',
+    destinationQuestion: 'أين تهبط طائرتك؟',
     destinations: { jeddahOrTaif: 'جدة أو الطائف', madinah: 'المدينة' },
     madinahTitle: 'لا تُحرم في الطائرة',
     madinahAdvice: 'ميقاتك ذو الحليفة (أبيار علي)، تُحرم منه حين تخرج من المدينة إلى مكة.',
@@ -19,11 +19,9 @@ export const miqat = {
     },
     start: 'ذكّرني',
     cancel: 'إلغاء التذكير',
-    cancelled: 'أُلغي التذكير',
     landingIn: 'الهبوط بعد {{duration}}',
     alertIn: 'التنبيه بعد {{duration}}',
     dueIn: 'بعد {{duration}}',
-    now: 'الآن',
     disclaimer:
       'نذكّرك قبل الهبوط بساعتين ثم بساعة. هذا احتياط من التطبيق، فهو لا يعرف متى تحاذي الميقات؛ فاعتمد على إعلان طاقم الطائرة.',
     steps: {

@@ -19,12 +19,7 @@ export const alerts = {
     testBody: 'Alerts work. The adhan alert arrives like this one.',
   },
   adhanToggle: '{{prayer}} adhan alert',
-  openSettings: 'Open settings',
   allow: 'Turn on alerts',
-  denied: {
-    title: 'Notifications are turned off',
-    message: 'Allow notifications for Ashwat in your phone’s settings to receive alerts.',
-  },
   offer: {
     title: 'Get an alert at every adhan',
     message: 'On time for all five prayers, even without internet.',
@@ -64,7 +59,7 @@ export const alerts = {
       },
       switchedOff: {
         title: 'All alerts are switched off',
-        message: 'Switch on the ones you want in Settings.',
+        message: 'Turn them on to get an alert at each of the five prayers.',
       },
       incomplete: {
         title: 'Some alerts are still to be scheduled',
@@ -72,7 +67,7 @@ export const alerts = {
       },
     },
     chooseCity: 'Pick a city',
-    retry: 'Try again now',
+    appSettings: 'Open the app’s settings',
     permission: 'Notification permission',
     permissions: { granted: 'Allowed', denied: 'Not allowed', undetermined: 'Not asked yet' },
     nextAlert: 'Next alert',

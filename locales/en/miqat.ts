@@ -5,7 +5,7 @@ export const miqat = {
   rulingsHeading: 'Where do I enter Ihram?',
   flight: {
     title: 'Flight reminder',
-    description: 'Where does your plane land?',
+    destinationQuestion: 'Where does your plane land?',
     destinations: { jeddahOrTaif: 'Jeddah or Taif', madinah: 'Madinah' },
     madinahTitle: 'No Ihram on the plane',
     madinahAdvice:
@@ -20,11 +20,9 @@ export const miqat = {
     },
     start: 'Remind me',
     cancel: 'Cancel the reminder',
-    cancelled: 'Reminder cancelled',
     landingIn: 'Landing in {{duration}}',
     alertIn: 'Alert in {{duration}}',
     dueIn: 'In {{duration}}',
-    now: 'Now',
     disclaimer:
       'We remind you 2 hours and 1 hour before landing. These margins are the app’s own: it does not know when you cross the miqat, so follow the crew’s announcement.',
     steps: {
