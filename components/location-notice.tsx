@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { LabeledAction } from '@/components/ui/labeled-action';
 import { Notice } from '@/components/ui/notice';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useLocationName } from '@/hooks/use-location-name';
@@ -25,33 +26,43 @@ function TimeZoneNotice({ tz }: { tz: string }): ReactElement | null {
   return message ? <Notice icon="clock-outline" message={message} /> : null;
 }
 
+function usePickCityAction(): LabeledAction {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  return { label: t('location.pickCity'), onPress: () => navigation.navigate('Cities') };
+}
+
+/** Says which location stands in for GPS after a failed read. Renders nothing otherwise. */
+export function FallbackLocationNotice(): ReactElement | null {
+  const t = useTranslator();
+  const source = useAppSelector(selectActiveLocation)?.source;
+  const name = useLocationName();
+  const pickCityAction = usePickCityAction();
+  if (source !== 'fallback-city' && source !== 'last-fix') return null;
+
+  return (
+    <GpsFailureNotice message={t(`location.notice.${source}`, { name })} alternativeAction={pickCityAction} />
+  );
+}
+
 /**
  * What the user must know about the location behind the prayer times: that there is none, that it is a
  * fallback, or that its clock differs from the phone's. Renders nothing otherwise.
  */
 export function LocationNotice(): ReactElement {
   const t = useTranslator();
-  const navigation = useNavigation();
   const location = useAppSelector(selectActiveLocation);
-  const name = useLocationName();
-  const pickCityAction = { label: t('location.pickCity'), onPress: () => navigation.navigate('Cities') };
+  const pickCityAction = usePickCityAction();
 
   if (!location) {
     return (
       <Notice icon="map-marker-outline" message={t('location.notice.none')} actions={[pickCityAction]} />
     );
   }
-
-  const { source, tz } = location;
   return (
     <>
-      {(source === 'fallback-city' || source === 'last-fix') && (
-        <GpsFailureNotice
-          message={t(`location.notice.${source}`, { name })}
-          alternativeAction={pickCityAction}
-        />
-      )}
-      <TimeZoneNotice tz={tz} />
+      <FallbackLocationNotice />
+      <TimeZoneNotice tz={location.tz} />
     </>
   );
 }

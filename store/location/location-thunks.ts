@@ -9,6 +9,7 @@ import { selectSettings, settingsChanged } from '@/store/settings/settings-slice
 import type { AppThunk } from '@/store/store-types';
 
 import {
+  positionReceived,
   positionRequestCancelled,
   positionRequested,
   positionRequestFailed,
@@ -38,6 +39,7 @@ function applyPositionResult(pendingResult: Promise<PositionResult>): AppThunk<P
       dispatch(
         storeLocation(applyFix(selectSettings(state), result.coordinates, selectDeviceTimeZone(state))),
       );
+      dispatch(positionReceived(result));
       return 'success';
     }
     // The system withholds fixes from a background app, which is no reason to abandon the stored fix.

@@ -1,5 +1,5 @@
 import { selectActiveLocation } from '@/store/location/location-selectors';
-import { selectIsLocating, selectPositionFailure } from '@/store/location/location-slice';
+import { selectIsLocating, selectLatestFix, selectPositionFailure } from '@/store/location/location-slice';
 import { chooseCity, refreshLocation, switchToGps } from '@/store/location/location-thunks';
 import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
 import { clearAllData } from '@/store/storage/clear-all-data';
@@ -133,6 +133,24 @@ describe('in GPS mode', () => {
     await store.dispatch(refreshLocation());
 
     expect(selectSettings(store.getState())).toBe(settings);
+  });
+
+  test('a fix within 5 km is still available as the latest fix', async () => {
+    const { store, services } = await openTestStore({ settings: FIX_IN_JAKARTA, location: KAABA_PARAMETER });
+
+    services.location.setParameter('21.44,39.85');
+    await store.dispatch(refreshLocation());
+
+    expect(selectLatestFix(store.getState()).coordinates).toEqual({ lat: 21.44, lng: 39.85 });
+  });
+
+  test('a failed read discards the latest fix', async () => {
+    const { store, services } = await openTestStore({ settings: FIX_IN_JAKARTA, location: KAABA_PARAMETER });
+
+    services.location.setParameter('disabled');
+    await store.dispatch(refreshLocation());
+
+    expect(selectLatestFix(store.getState())).toBeNull();
   });
 
   test('the stored fix is used while the read is pending', async () => {
