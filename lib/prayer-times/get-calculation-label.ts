@@ -11,5 +11,5 @@ export function getCalculationLabel(options: CalculationOptions, t: Translator):
     options.hijriOffsetDays !== 0 && t('calculation.label.adjustedHijriDate'),
   ]
     .filter(Boolean)
-    .join(t('calculation.label.separator'));
+    .join(t('prayerTimes.listSeparator'));
 }

@@ -32,7 +32,10 @@ export function formatClockTimeParts(
   };
 }
 
-export function formatClockTime(instantMs: number, clockFormat: ClockFormat): string {
-  const { digits, period } = formatClockTimeParts(instantMs, clockFormat);
+export function joinClockTimeParts({ digits, period }: ClockTimeParts): string {
   return period ? `${digits} ${period}` : digits;
+}
+
+export function formatClockTime(instantMs: number, clockFormat: ClockFormat): string {
+  return joinClockTimeParts(formatClockTimeParts(instantMs, clockFormat));
 }

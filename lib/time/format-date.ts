@@ -7,19 +7,37 @@ export type CalendarSystem = 'hijri' | 'gregorian';
 type MonthNumber = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12;
 type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-export function formatMonthName(calendarSystem: CalendarSystem, month: number, t: Translator): string {
+function formatMonthName(calendarSystem: CalendarSystem, month: number, t: Translator): string {
   return t(`calendar.months.${calendarSystem}.month${month as MonthNumber}`);
+}
+
+/** Example: "15 January". */
+export function formatDayAndMonth(
+  calendarSystem: CalendarSystem,
+  { month, day }: CalendarDate,
+  t: Translator,
+): string {
+  return `${day} ${formatMonthName(calendarSystem, month, t)}`;
+}
+
+/** Example: "January 2027". */
+export function formatMonthAndYear(
+  calendarSystem: CalendarSystem,
+  { year, month }: CalendarDate,
+  t: Translator,
+): string {
+  return `${formatMonthName(calendarSystem, month, t)} ${year}`;
 }
 
 /** Example: "15 January 2027". */
 export function formatGregorianDate(isoDate: string, t: Translator): string {
-  const { year, month, day } = parseGregorianDate(isoDate);
-  return `${day} ${formatMonthName('gregorian', month, t)} ${year}`;
+  const date = parseGregorianDate(isoDate);
+  return `${date.day} ${formatMonthAndYear('gregorian', date, t)}`;
 }
 
 /** Example: "7 Sha‘ban 1448". */
-export function formatHijriDate({ year, month, day }: CalendarDate, t: Translator): string {
-  return `${day} ${formatMonthName('hijri', month, t)} ${year}`;
+export function formatHijriDate(date: CalendarDate, t: Translator): string {
+  return `${date.day} ${formatMonthAndYear('hijri', date, t)}`;
 }
 
 export function formatWeekday(isoDate: string, t: Translator): string {

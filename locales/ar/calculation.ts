@@ -1,8 +1,7 @@
 export const calculation = {
   title: 'حساب المواقيت',
-  previewTitle: 'مواقيت اليوم',
+  previewTitle: 'مواقيت اليوم: {{location}}',
   label: {
-    separator: '، ',
     hanafiAsr: 'العصر الحنفي',
     adjustedTimes: 'مواقيت معدّلة',
     adjustedHijriDate: 'تاريخ هجري معدّل',

@@ -1,8 +1,7 @@
 export const calculation = {
   title: 'Prayer calculation',
-  previewTitle: 'Today’s times',
+  previewTitle: 'Today’s times: {{location}}',
   label: {
-    separator: ', ',
     hanafiAsr: 'Hanafi Asr',
     adjustedTimes: 'adjusted times',
     adjustedHijriDate: 'adjusted Hijri date',
