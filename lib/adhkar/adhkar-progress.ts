@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { getAdhkarItems, type AdhkarItem } from './adhkar-items';
+import type { AdhkarItem } from './adhkar-items';
 import { ADHKAR_WINDOWS, type AdhkarWindow } from './adhkar-window';
 
 /** One record per window, and `daily` for the items whose count both windows share. */
@@ -46,8 +46,4 @@ export function setItemCount(
 ): AdhkarRecord {
   const counts = getCounts(progress[getAdhkarScope(session.window, item)], session.date);
   return { date: session.date, countsByItemId: { ...counts, [item.id]: count } };
-}
-
-export function listUnfinishedItems(progress: AdhkarProgress, session: AdhkarSession): AdhkarItem[] {
-  return getAdhkarItems(session.window).filter((item) => getItemCount(progress, session, item) < item.repeat);
 }

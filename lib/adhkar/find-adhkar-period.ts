@@ -5,9 +5,9 @@ import { getCivilDate } from '@/lib/time/time-zone';
 import { getAdhkarWindowRange, type AdhkarWindow } from './adhkar-window';
 
 export interface AdhkarPeriod {
-  /** The prayer day, from one Fajr to the next, that progress belongs to. */
-  prayerDay: PrayerDay;
-  /** The window of `prayerDay` that opened last. Evening takes precedence where the two overlap. */
+  /** The date of the prayer day, which runs from one Fajr to the next. Progress belongs to it. */
+  date: string;
+  /** The window that opened last. Evening takes precedence where the two overlap. */
   latestWindow: AdhkarWindow;
   /** `latestWindow` until it ends, then null. */
   currentWindow: AdhkarWindow | null;
@@ -27,5 +27,5 @@ export function findAdhkarPeriod(getPrayerDay: PrayerDayCalculator, tz: string, 
   const latestWindow = nowMs >= getAdhkarWindowRange(prayerDay, 'evening').startMs ? 'evening' : 'morning';
   const isOpen = nowMs < getAdhkarWindowRange(prayerDay, latestWindow).endMs;
 
-  return { prayerDay, latestWindow, currentWindow: isOpen ? latestWindow : null };
+  return { date: prayerDay.date, latestWindow, currentWindow: isOpen ? latestWindow : null };
 }

@@ -1,4 +1,5 @@
 import presets from '@/data/adhkar/tasbih-phrases.json';
+import type { Language } from '@/lib/text/language';
 
 export interface PresetPhrase {
   textAr: string;
@@ -24,4 +25,9 @@ export function parseCustomPhrase(text: string): PhraseParseResult {
   if (/^[\s\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]*$/.test(phrase)) return { error: 'empty' };
   if ([...phrase].length > MAX_PHRASE_LENGTH) return { error: 'tooLong' };
   return { phrase };
+}
+
+/** Returns the form of `phrase` that a screen reader in `language` can pronounce. */
+export function getSpokenPhrase(phrase: string, language: Language): string {
+  return language === 'en' ? (findPresetPhrase(phrase)?.transliteration ?? phrase) : phrase;
 }

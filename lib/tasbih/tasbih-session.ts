@@ -8,9 +8,11 @@ export const PRESET_TARGETS = [33, 99, 100];
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
+export const phraseSchema = v.pipe(v.string(), v.nonEmpty());
+
 export const tasbihSessionSchema = v.object({
   id: v.pipe(v.string(), v.nonEmpty()),
-  phrase: v.pipe(v.string(), v.nonEmpty()),
+  phrase: phraseSchema,
   target: v.nullable(
     v.pipe(v.number(), v.integer(), v.minValue(TARGET_RANGE.min), v.maxValue(TARGET_RANGE.max)),
   ),
@@ -20,6 +22,8 @@ export const tasbihSessionSchema = v.object({
 });
 
 export type TasbihSession = v.InferOutput<typeof tasbihSessionSchema>;
+
+export type TasbihCounter = Pick<TasbihSession, 'phrase' | 'target' | 'count'>;
 
 export function createTasbihSession(
   { id, phrase, target }: Pick<TasbihSession, 'id' | 'phrase' | 'target'>,
@@ -45,7 +49,7 @@ export function decrementTasbihCount(session: TasbihSession, nowMs: number): Tas
   return { ...session, count: session.count - 1, updatedAt: new Date(nowMs).toISOString() };
 }
 
-export function hasReachedTarget({ count, target }: Pick<TasbihSession, 'count' | 'target'>): boolean {
+export function hasReachedTarget({ count, target }: TasbihCounter): boolean {
   return target !== null && count >= target;
 }
 

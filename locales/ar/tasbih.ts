@@ -1,1 +1,41 @@
-export const tasbih = {} as const;
+export const tasbih = {
+  title: 'المسبحة',
+  count: 'سبّح',
+  countValue: 'العدد الآن: {{value}}',
+  ofTarget: 'من {{target}}',
+  targetReached: 'بلغت هدفك: {{target}}',
+  maximumReached: 'هذا أقصى عدد. صفّر العدّاد لتبدأ من جديد.',
+  phrase: {
+    change: 'غيّر الذكر: {{phrase}}',
+    title: 'اختر الذكر',
+    savedNote: 'إذا غيّرت الذكر بدأ العدّ من الصفر، وحُفظ عددك الحالي ({{value}}) في السجل.',
+    writeCustom: 'اكتب ذكرًا آخر',
+    customTitle: 'ذكر آخر',
+    customLabel: 'نص الذكر',
+    customHint: 'حتى {{max}} حرف',
+    errors: { empty: 'اكتب نص الذكر أولًا.', tooLong: 'اختصر النص إلى {{max}} حرف.' },
+  },
+  target: {
+    title: 'الهدف',
+    value: 'الهدف: {{target}}',
+    none: 'بلا هدف',
+    customLabel: 'عدد آخر',
+    customHint: 'يبقى العدّ كما هو عند تغيير الهدف.',
+    rangeError: 'أدخل عددًا صحيحًا من 1 إلى 99,999.',
+  },
+  reset: {
+    title: 'هل تبدأ من الصفر؟',
+    message: 'يُحفظ عددك الحالي ({{value}}) في السجل.',
+    confirm: 'احفظ وصفّر',
+  },
+  history: {
+    title: 'سجل التسبيح',
+    current: 'الجلسة الحالية',
+    dateTime: '{{date}}، {{time}}',
+    delete: 'احذف جلسة {{dateTime}}',
+    deleted: 'حُذفت الجلسة',
+    emptyTitle: 'لا جلسات بعد',
+    emptyMessage: 'تُحفظ الجلسة هنا حين تصفّر العدّاد أو تغيّر الذكر.',
+    emptyAction: 'ابدأ التسبيح',
+  },
+} as const;

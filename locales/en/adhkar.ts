@@ -1,1 +1,25 @@
-export const adhkar = {} as const;
+export const adhkar = {
+  title: 'Adhkar',
+  tabs: { morning: 'Morning', evening: 'Evening' },
+  windowTitles: { morning: 'Morning adhkar', evening: 'Evening adhkar' },
+  windowTimes: 'From {{start}} to {{end}}',
+  now: 'Now',
+  currentTab: '{{label}}, now',
+  fraction: '{{done}} of {{total}}',
+  progress: '{{done}} of {{total}} done',
+  currentProgress: 'Now · {{progress}}',
+  allDone: 'All done',
+  repeat_one: 'Once',
+  repeat_other: '{{count}} times',
+  countItem: 'Count dhikr {{position}}, {{fraction}}',
+  finishedItem: 'Dhikr {{position}} done, {{fraction}}',
+  undoItem: 'Undo a count of dhikr {{position}}',
+  finished: {
+    title: 'May Allah accept it from you',
+    morning: 'You have completed the morning adhkar.',
+    evening: 'You have completed the evening adhkar.',
+  },
+  remaining_one: '1 dhikr to go',
+  remaining_other: '{{count}} adhkar to go',
+  continue: 'Go to the next one',
+} as const;

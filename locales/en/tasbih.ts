@@ -1,1 +1,41 @@
-export const tasbih = {} as const;
+export const tasbih = {
+  title: 'Tasbih',
+  count: 'Count',
+  countValue: 'Current count: {{value}}',
+  ofTarget: 'of {{target}}',
+  targetReached: 'You reached your target of {{target}}',
+  maximumReached: 'This is the highest count. Reset to start again.',
+  phrase: {
+    change: 'Change the phrase: {{phrase}}',
+    title: 'Choose a phrase',
+    savedNote: 'Another phrase starts from 0. Your count of {{value}} is saved to the history.',
+    writeCustom: 'Write your own',
+    customTitle: 'Your own phrase',
+    customLabel: 'Phrase',
+    customHint: 'Up to {{max}} characters',
+    errors: { empty: 'Write the phrase first.', tooLong: 'Shorten the phrase to {{max}} characters.' },
+  },
+  target: {
+    title: 'Target',
+    value: 'Target: {{target}}',
+    none: 'No target',
+    customLabel: 'Another number',
+    customHint: 'The count is kept when you change the target.',
+    rangeError: 'Enter a whole number from 1 to 99,999.',
+  },
+  reset: {
+    title: 'Start again from 0?',
+    message: 'Your count of {{value}} is saved to the history.',
+    confirm: 'Save and reset',
+  },
+  history: {
+    title: 'Tasbih history',
+    current: 'Current session',
+    dateTime: '{{date}}, {{time}}',
+    delete: 'Delete the session of {{dateTime}}',
+    deleted: 'Session deleted',
+    emptyTitle: 'No sessions yet',
+    emptyMessage: 'A session is saved here when you reset the count or change the phrase.',
+    emptyAction: 'Start counting',
+  },
+} as const;

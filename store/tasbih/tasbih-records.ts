@@ -1,4 +1,24 @@
-import type { PersistedRecord } from '@/store/storage/persisted-record';
+import { phraseSchema, tasbihSessionSchema } from '@/lib/tasbih/tasbih-session';
+import { definePersistedRecord, type PersistedRecord } from '@/store/storage/persisted-record';
 
-// Not implemented yet.
-export const TASBIH_RECORDS: PersistedRecord[] = [];
+import {
+  customPhraseRestored,
+  selectCustomPhrase,
+  selectTasbihSession,
+  tasbihSessionChanged,
+} from './tasbih-slice';
+
+export const TASBIH_RECORDS: PersistedRecord[] = [
+  definePersistedRecord({
+    key: 'tasbih/current',
+    schema: tasbihSessionSchema,
+    select: selectTasbihSession,
+    createRestoreAction: tasbihSessionChanged,
+  }),
+  definePersistedRecord({
+    key: 'tasbih/custom-phrase',
+    schema: phraseSchema,
+    select: selectCustomPhrase,
+    createRestoreAction: customPhraseRestored,
+  }),
+];

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { PressableCard } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { useTranslator } from '@/hooks/use-appearance';
+import type { AdhkarWindow } from '@/lib/adhkar/adhkar-window';
+
+import { useAdhkarPeriod } from './use-adhkar-period';
+import { useWindowProgress } from './use-window-progress';
+import { WINDOW_ROUTES } from './window-routes';
+
+const WINDOW_ICONS: Record<AdhkarWindow, IconName> = { morning: 'weather-sunny', evening: 'weather-night' };
+
+/** Opens the current window or, between the windows, the one that opened last. */
+export function AdhkarShortcut(): ReactElement {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const { date, latestWindow: window, currentWindow } = useAdhkarPeriod();
+  const { isFinished, label: progress } = useWindowProgress({ date, window });
+  const title = t(`adhkar.windowTitles.${window}`);
+  const status = currentWindow && !isFinished ? t('adhkar.currentProgress', { progress }) : progress;
+
+  function openWindow(): void {
+    navigation.navigate('MainTabs', { screen: 'Adhkar', params: { screen: WINDOW_ROUTES[window] } });
+  }
+
+  return (
+    <PressableCard aria-label={`${title}. ${status}`} onPress={openWindow} style={styles.card}>
+      <IconBadge icon={isFinished ? 'check' : WINDOW_ICONS[window]} />
+      <View style={styles.texts}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {status}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textSecondary" />
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useClockFormat } from '@/hooks/use-clock-format';
+import { useAppSelector } from '@/hooks/use-store';
+import type { AdhkarSession } from '@/lib/adhkar/adhkar-progress';
+import { getAdhkarWindowRange } from '@/lib/adhkar/adhkar-window';
+import { formatClockTime } from '@/lib/time/format-clock-time';
+import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
+
+export function WindowTimes({ session }: { session: AdhkarSession }): ReactElement | null {
+  const t = useTranslator();
+  const clockFormat = useClockFormat();
+  const prayerDay = useAppSelector(selectPrayerDayCalculator)?.(session.date);
+  if (!prayerDay) return null;
+
+  const { startMs, endMs } = getAdhkarWindowRange(prayerDay, session.window);
+
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t('adhkar.windowTimes', {
+        start: formatClockTime(startMs, clockFormat),
+        end: formatClockTime(endMs, clockFormat),
+      })}
+    </AppText>
+  );
+}
