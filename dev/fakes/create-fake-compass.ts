@@ -35,7 +35,7 @@ export function createFakeCompass(parameter: string | null): FakeCompass {
     subscribe(_expectedFieldMicrotesla, listener) {
       listeners.add(listener);
       listener(latestReading);
-      return () => listeners.delete(listener);
+      return () => void listeners.delete(listener);
     },
 
     emitReading(reading) {

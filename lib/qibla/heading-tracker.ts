@@ -81,6 +81,6 @@ export function trackHeading(
 }
 
 /** Alignment counts only while the compass can be trusted. */
-export function isFacingQibla(guidance: HeadingGuidance | undefined): boolean {
-  return guidance !== undefined && guidance.isAligned && guidance.isAccurate;
+export function isFacingQibla(guidance: HeadingGuidance | null): boolean {
+  return guidance !== null && guidance.isAligned && guidance.isAccurate;
 }
