@@ -1,37 +1,29 @@
+import { DARK_THEME, HERO_GRADIENT, LIGHT_THEME, type Gradient, type Theme } from '@/constants/theme';
 import type { WidgetCache } from '@/lib/widgets/widget-cache';
 
+/** The notations that both widget libraries parse. */
 type WidgetColor = `#${string}` | `rgba(${number}, ${number}, ${number}, ${number})`;
 
-export interface WidgetPalette {
-  backgroundStart: WidgetColor;
-  backgroundEnd: WidgetColor;
-  text: WidgetColor;
-  secondaryText: WidgetColor;
-  gold: WidgetColor;
-  /** Translucent, because a tinted iOS home screen keeps only the opacity of each colour. */
-  highlight: WidgetColor;
+export type WidgetPalette = Record<
+  'backgroundStart' | 'backgroundEnd' | 'text' | 'textSecondary' | 'gold' | 'highlight',
+  WidgetColor
+>;
+
+export type WidgetPalettes = Record<Theme['scheme'], WidgetPalette>;
+
+function createPalette({ colors }: Theme, background: Gradient, highlight: string): WidgetPalette {
+  const [backgroundStart, backgroundEnd] = background.colors;
+  const { text, textSecondary, gold } = colors;
+  return { backgroundStart, backgroundEnd, text, textSecondary, gold, highlight } as WidgetPalette;
 }
 
-export type WidgetPalettes = Record<'light' | 'dark', WidgetPalette>;
-
 export const WIDGET_PALETTES: WidgetPalettes = {
-  light: {
-    backgroundStart: '#F7F5EF',
-    backgroundEnd: '#E6F0EA',
-    text: '#171717',
-    secondaryText: '#4B5753',
-    gold: '#8A6100',
-    highlight: 'rgba(13, 142, 98, 0.11)',
-  },
-  dark: {
-    backgroundStart: '#1F5C41',
-    backgroundEnd: '#123A2D',
-    text: '#FAFAFA',
-    secondaryText: '#C5D2CD',
-    gold: '#F5CD5C',
-    highlight: 'rgba(10, 20, 22, 0.5)',
-  },
+  light: createPalette(LIGHT_THEME, LIGHT_THEME.background, LIGHT_THEME.colors.card),
+  dark: createPalette(DARK_THEME, HERO_GRADIENT, DARK_THEME.colors.card),
 };
+
+/** For StandBy and the tinted Home Screen, where iOS removes the background and may keep only each colour's opacity. */
+export const BACKGROUNDLESS_PALETTE = createPalette(DARK_THEME, HERO_GRADIENT, DARK_THEME.colors.track);
 
 /** Returns the palette for each system appearance. A theme chosen in Settings applies to both. */
 export function getWidgetPalettes(theme: WidgetCache['theme']): WidgetPalettes {

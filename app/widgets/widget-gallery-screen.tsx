@@ -1,9 +1,24 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useServices } from '@/hooks/use-services';
 
-// Not implemented yet.
+import { AndroidGallery } from './android-gallery';
+import { IosGallery } from './ios-gallery';
+import { WidgetSteps } from './widget-steps';
+
 export function WidgetGalleryScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="WidgetGallery" />}>{null}</Screen>;
+  const t = useTranslator();
+  const { platform } = useServices().widgetPublisher;
+
+  return (
+    <Screen header={<ScreenHeader title={t('widgets.title')} subtitle={t('widgets.subtitle')} />}>
+      {platform === 'ios' ? <IosGallery /> : <AndroidGallery />}
+      <WidgetSteps platform={platform} />
+      <Notice message={t('widgets.gallery.freshness')} />
+    </Screen>
+  );
 }

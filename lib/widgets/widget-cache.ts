@@ -42,12 +42,18 @@ export function createEmptyWidgetCache(language: Language): WidgetCache {
   };
 }
 
-/** Returns yesterday, whose Isha can fall after midnight, today and the next 30 days. */
-export function listWidgetPrayerDays(
-  getPrayerDay: PrayerDayCalculator,
-  tz: string,
+export interface WidgetSettings extends Omit<WidgetCache, 'prayerDays'> {
+  /** Null while the app has no location. */
+  getPrayerDay: PrayerDayCalculator | null;
+  tz: string;
+}
+
+/** Caches yesterday, whose Isha can fall after midnight, today and the next 30 days. */
+export function createWidgetCache(
+  { getPrayerDay, tz, ...displaySettings }: WidgetSettings,
   nowMs: number,
-): PrayerDay[] {
+): WidgetCache {
   const today = getCivilDate(tz, nowMs);
-  return Array.from({ length: FUTURE_DAY_COUNT + 2 }, (_, index) => getPrayerDay(addDays(today, index - 1)));
+  const dates = Array.from({ length: FUTURE_DAY_COUNT + 2 }, (_, index) => addDays(today, index - 1));
+  return { ...displaySettings, prayerDays: getPrayerDay ? dates.map((date) => getPrayerDay(date)) : [] };
 }

@@ -1,5 +1,5 @@
 export const widgets = {
-  title: 'أدوات الشاشة',
+  title: 'الأدوات المصغّرة',
   subtitle: 'مواقيت الصلاة دون فتح التطبيق',
   spokenSummary: 'الصلاة القادمة: {{prayer}}، {{time}}، {{location}}',
   messages: {

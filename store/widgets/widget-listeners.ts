@@ -1,4 +1,14 @@
+import { appOpened } from '@/store/device/device-slice';
 import type { AppStartListening } from '@/store/store-types';
 
-// Not implemented yet.
-export function registerWidgetListeners(_startListening: AppStartListening): void {}
+import { publishWidgets } from './publish-widgets';
+import { selectWidgetSettings } from './widget-selectors';
+
+/** Clear all data needs no case of its own: it removes the location, which publishes an empty cache. */
+export function registerWidgetListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      appOpened.match(action) || selectWidgetSettings(previousState) !== selectWidgetSettings(state),
+    effect: (_action, { dispatch }) => dispatch(publishWidgets()),
+  });
+}

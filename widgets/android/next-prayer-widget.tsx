@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
 import type { PrayerWidgetProps } from './prayer-widget-props';
-import { Fill, Frame, Row, Text } from './widget-parts';
+import { Fill, Frame, PrayerIcon, Row, Text } from './widget-parts';
 
 export function NextPrayerWidget({
   entry,
@@ -10,13 +10,14 @@ export function NextPrayerWidget({
   accessibilityLabel,
   widgetStyle,
 }: PrayerWidgetProps): ReactElement {
-  const { label, time } = entry.nextPrayer;
+  const { name, label, time } = entry.nextPrayer;
   return (
     <Frame widgetStyle={widgetStyle} accessibilityLabel={accessibilityLabel}>
       <Row widgetStyle={widgetStyle}>
         <Fill widgetStyle={widgetStyle}>
-          <Text widgetStyle={widgetStyle} text={locationName} size={12} color="secondaryText" />
+          <Text widgetStyle={widgetStyle} text={locationName} size={12} color="textSecondary" />
         </Fill>
+        <PrayerIcon widgetStyle={widgetStyle} name={name} size={22} color="gold" />
       </Row>
       <FlexWidget style={{ flex: 1 }} />
       <Text widgetStyle={widgetStyle} text={label} size={22} isBold />

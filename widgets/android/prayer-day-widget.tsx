@@ -4,7 +4,7 @@ import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 import type { WidgetTime } from '@/lib/widgets/widget-day';
 
 import type { PrayerWidgetProps } from './prayer-widget-props';
-import { Fill, Frame, Row, Text, type WidgetStyle } from './widget-parts';
+import { Fill, Frame, PrayerIcon, Row, Text, type WidgetStyle } from './widget-parts';
 
 interface TimeProps {
   widgetTime: WidgetTime;
@@ -32,7 +32,7 @@ function StripCell(props: TimeProps): ReactElement {
         widgetStyle={widgetStyle}
         text={widgetTime.label}
         size={12}
-        color={isNext ? 'gold' : 'secondaryText'}
+        color={isNext ? 'gold' : 'textSecondary'}
       />
       <Text
         widgetStyle={widgetStyle}
@@ -53,6 +53,12 @@ function TableRow(props: TimeProps): ReactElement {
       widgetStyle={widgetStyle}
       style={{ flex: 1, height: 0, paddingHorizontal: 10, flexGap: 8, ...getHighlightStyle(props) }}
     >
+      <PrayerIcon
+        widgetStyle={widgetStyle}
+        name={widgetTime.name}
+        size={18}
+        color={isNext ? 'gold' : 'textSecondary'}
+      />
       <Fill widgetStyle={widgetStyle}>
         <Text widgetStyle={widgetStyle} text={widgetTime.label} size={15} color={color} isBold={isNext} />
       </Fill>
@@ -81,9 +87,9 @@ export function PrayerDayWidget(props: PrayerWidgetProps & { hasTable: boolean }
     <Frame widgetStyle={widgetStyle} accessibilityLabel={accessibilityLabel}>
       <Row widgetStyle={widgetStyle} style={{ flexGap: 8 }}>
         <Fill widgetStyle={widgetStyle}>
-          <Text widgetStyle={widgetStyle} text={locationName} size={12} color="secondaryText" />
+          <Text widgetStyle={widgetStyle} text={locationName} size={12} color="textSecondary" />
         </Fill>
-        <Text widgetStyle={widgetStyle} text={day.dateText} size={12} color="secondaryText" />
+        <Text widgetStyle={widgetStyle} text={day.dateText} size={12} color="textSecondary" />
       </Row>
       <Row widgetStyle={widgetStyle}>
         <Fill widgetStyle={widgetStyle}>

@@ -1,6 +1,9 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 
+import { PRAYER_ICONS } from '@/components/prayer-icons';
+import type { PrayerTimeName } from '@/lib/prayer-times/prayer-day';
 import { WIDGET_LINK } from '@/widgets/widget-link';
 import type { WidgetPalette } from '@/widgets/widget-palettes';
 
@@ -42,6 +45,26 @@ export function Text({
         fontFamily: isBold ? 'Rubik_700Bold' : 'Rubik_500Medium',
         fontWeight: isBold ? '700' : '500',
         ...(maxLines > 1 && { textAlign: 'center' }),
+      }}
+    />
+  );
+}
+
+interface PrayerIconProps extends Pick<TextProps, 'widgetStyle' | 'size'> {
+  name: PrayerTimeName;
+  color: keyof WidgetPalette;
+}
+
+/** A TextWidget, because the library's IconWidget always grows with the system's font size. */
+export function PrayerIcon({ widgetStyle, name, size, color }: PrayerIconProps): ReactElement {
+  return (
+    <TextWidget
+      text={String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[PRAYER_ICONS[name]]))}
+      allowFontScaling={false}
+      style={{
+        color: widgetStyle.palette[color],
+        fontSize: size * widgetStyle.scale,
+        fontFamily: 'MaterialCommunityIcons',
       }}
     />
   );

@@ -39,7 +39,7 @@ export function HomeScreenLayout(
   const { prayer, day, isRtl } = props;
   const appearance = context.colorScheme === 'dark' ? 'dark' : 'light';
   const isBackgroundless =
-    context.showsContainerBackground === false || context.widgetRenderingMode === 'vibrant';
+    context.showsContainerBackground === false || context.widgetRenderingMode !== 'fullColor';
   const palette = props.palettes[isBackgroundless ? 'backgroundless' : appearance];
   // The extension is always laid out left to right, and the layout mirrors itself for the app's language.
   const startEdge = isRtl ? 'trailing' : 'leading';
@@ -90,7 +90,7 @@ export function HomeScreenLayout(
     const modifiers = [frame({ maxWidth: Infinity }), padding({ vertical: 7 })];
     return (
       <VStack spacing={2} modifiers={isNext ? modifiers.concat(highlight) : modifiers}>
-        {renderText(label, 12, isNext ? palette.gold : palette.secondaryText)}
+        {renderText(label, 12, isNext ? palette.gold : palette.textSecondary)}
         {renderText(digits, 15, isNext ? palette.gold : palette.text, true)}
       </VStack>
     );
@@ -106,7 +106,7 @@ export function HomeScreenLayout(
           <Image
             systemName={props.symbols[name]}
             size={15}
-            color={isNext ? palette.gold : palette.secondaryText}
+            color={isNext ? palette.gold : palette.textSecondary}
             modifiers={[frame({ width: 24 })]}
           />,
           renderText(label, 15, color, isNext),
@@ -130,7 +130,7 @@ export function HomeScreenLayout(
     }
 
     const { name, label, time } = prayer.nextPrayer;
-    const location = renderText(props.locationName, 12, palette.secondaryText);
+    const location = renderText(props.locationName, 12, palette.textSecondary);
     const title = renderText(label, 22, palette.text, true);
     const subtitle = renderText(time, 15, palette.text);
 
@@ -147,7 +147,7 @@ export function HomeScreenLayout(
     }
 
     const header = [
-      renderRow([location, <Spacer />, renderText(day.dateText, 12, palette.secondaryText)]),
+      renderRow([location, <Spacer />, renderText(day.dateText, 12, palette.textSecondary)]),
       // A timer text takes all the width that is left, so this row needs no spacer.
       renderRow([title, subtitle, renderCountdown(prayer.startMs, prayer.endMs, endEdge)]),
     ];

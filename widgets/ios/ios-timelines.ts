@@ -9,8 +9,8 @@ import { buildWidgetTimeline, type WidgetEntry, type WidgetPrayerEntry } from '@
 import { getTranslator } from '@/locales/get-translator';
 import { WIDGET_LINK } from '@/widgets/widget-link';
 import {
+  BACKGROUNDLESS_PALETTE,
   getWidgetPalettes,
-  WIDGET_PALETTES,
   type WidgetPalette,
   type WidgetPalettes,
 } from '@/widgets/widget-palettes';
@@ -37,7 +37,6 @@ export interface LockScreenProps {
 
 export interface HomeScreenProps extends LockScreenProps {
   locationName: string;
-  /** `backgroundless` applies where the system removes the background, as in StandBy. */
   palettes: WidgetPalettes & { backgroundless: WidgetPalette };
   day?: WidgetDay;
 }
@@ -51,7 +50,7 @@ interface IosTimelines {
 export function buildIosTimelines(cache: WidgetCache, nowMs: number): IosTimelines {
   const t = getTranslator(cache.language);
   const timeline = buildWidgetTimeline(cache, nowMs, t);
-  const palettes = { ...getWidgetPalettes(cache.theme), backgroundless: WIDGET_PALETTES.dark };
+  const palettes = { ...getWidgetPalettes(cache.theme), backgroundless: BACKGROUNDLESS_PALETTE };
   const commonProps = {
     link: WIDGET_LINK,
     isRtl: getTextDirection(cache.language) === 'rtl',

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { SectionTitle } from '@/components/ui/section-title';
+import { useTranslator } from '@/hooks/use-appearance';
+
+import { HomeScreenPreview } from './home-screen-preview';
+import { LockScreenPreview } from './lock-screen-preview';
+import { useWidgetPreview } from './use-widget-preview';
+
+const SIZES = ['small', 'medium', 'large'] as const;
+
+export function IosGallery(): ReactElement {
+  const t = useTranslator();
+  const preview = useWidgetPreview();
+
+  return (
+    <>
+      <SectionTitle title={t('widgets.gallery.homeScreen')} />
+      {SIZES.map((size) => (
+        <HomeScreenPreview
+          key={size}
+          {...preview}
+          size={size}
+          caption={t(`widgets.gallery.${size}`)}
+          hasCountdown
+        />
+      ))}
+      <SectionTitle title={t('widgets.gallery.lockScreen')} />
+      <LockScreenPreview {...preview} />
+    </>
+  );
+}
