@@ -1,3 +1,6 @@
+import type { ParseKeys } from 'i18next';
+
+import type { DateRange } from '@/lib/hijri/supported-date-range';
 import { isFriday } from '@/lib/time/civil-date';
 import { type ClockFormat, formatClockTimeParts, joinClockTimeParts } from '@/lib/time/format-clock-time';
 import {
@@ -6,6 +9,7 @@ import {
   formatMonthAndYear,
   formatWeekday,
 } from '@/lib/time/format-date';
+import type { Translator } from '@/locales/get-translator';
 
 import { getPrayerLabel } from './get-prayer-label';
 import {
@@ -20,7 +24,6 @@ import {
   type PrayerDayCalculator,
   type PrayerTimeName,
 } from './prayer-day';
-import type { DateRange } from '@/lib/hijri/supported-date-range';
 
 export interface TimeCell {
   name: PrayerTimeName;
@@ -87,6 +90,16 @@ function describeRow(
   };
 }
 
+/** A month repeats some 20 keys 450 times, and i18next's lookup is slow. The result takes no interpolation values. */
+function cacheTranslations(t: Translator): Translator {
+  const textsByKey = new Map<ParseKeys, string>();
+  return ((key: ParseKeys) => {
+    const text = textsByKey.get(key) ?? t(key);
+    textsByKey.set(key, text);
+    return text;
+  }) as Translator;
+}
+
 /** Returns every text of one month's timetable. */
 export function describeTimetable(
   getPrayerDay: PrayerDayCalculator,
@@ -101,13 +114,14 @@ export function describeTimetable(
     return formatMonthAndYear(calendarSystem, dates[calendarSystem], clockFormat.t);
   }
 
+  const rowFormat = { ...clockFormat, t: cacheTranslations(clockFormat.t) };
   const otherMonths = new Set([formatMonthOf(firstDate, otherSystem), formatMonthOf(lastDate, otherSystem)]);
   return {
     firstDate,
     lastDate,
     title: formatMonthOf(firstDate, query.calendarSystem),
     subtitle: [...otherMonths].join(' – '),
-    rows: days.map((day) => describeRow(day, query.calendarSystem, clockFormat)),
+    rows: days.map((day) => describeRow(day, query.calendarSystem, rowFormat)),
     hasEstimatedTimes: days.some(({ prayerDay }) => prayerDay.estimatedTimes.length > 0),
   };
 }
