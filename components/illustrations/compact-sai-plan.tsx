@@ -17,7 +17,7 @@ function HillName({ name, isDestination }: { name: string; isDestination: boolea
   return (
     <AppText
       variant="caption"
-      weight={isDestination ? 'bold' : 'regular'}
+      weight="medium"
       color={isDestination ? 'gold' : 'textSecondary'}
       maxScale={1.3}
     >

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { TEXT_VARIANTS } from '@/constants/typography';
-import { useFontMultiplier } from '@/hooks/use-appearance';
+import { useTextScale } from '@/hooks/use-text-scale';
 import type { ArabicParagraph } from '@/lib/content/recitation';
 
 import { GLYPH_OVERFLOW_EM } from './glyph-overflow';
@@ -12,8 +11,7 @@ const SCRIPT_VARIANTS = { uthmani: 'quran', standard: 'hadith' } as const;
 
 export function ArabicParagraphText({ script, text }: ArabicParagraph): ReactElement {
   const variant = SCRIPT_VARIANTS[script];
-  const { fontScale: systemFontScale } = useWindowDimensions();
-  const fontSize = TEXT_VARIANTS[variant].fontSize * useFontMultiplier() * systemFontScale;
+  const fontSize = TEXT_VARIANTS[variant].fontSize * useTextScale();
 
   return (
     <AppText

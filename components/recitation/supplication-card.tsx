@@ -32,8 +32,8 @@ export function SupplicationCard({ supplication, isCompact = false }: Supplicati
         <AppText variant="caption" color="textSecondary" align="center">
           {context[language]}
         </AppText>
-        <RecitationText recitation={supplication} />
         {repeatChip}
+        <RecitationText recitation={supplication} />
       </Card>
     );
   }

@@ -4,14 +4,14 @@ export const recitation = {
   repeat_one: 'Once',
   repeat_other: '{{count}} times',
   ihramFigures: {
-    cloths: 'Men: two cloths, with both shoulders covered',
+    cloths: 'Men: two cloths, shoulders covered',
     dress: 'Women: modest clothes in any colour',
   },
   tawafPlan: {
     description:
       'Plan of Tawaf from above. Each round starts at the Black Stone and passes Maqam Ibrahim, the outside of the Hijr and the Yemeni Corner, with the Kaaba on your left.',
-    direction: 'Anticlockwise, with the Kaaba on your left',
-    blackStone: 'Black Stone: each round starts and ends here',
+    direction: 'Keep the Kaaba on your left',
+    blackStone: 'Black Stone: start and finish',
     maqam: 'Maqam Ibrahim',
     hijr: 'The Hijr: stay outside its wall',
     yemeniCorner: 'Yemeni Corner',
