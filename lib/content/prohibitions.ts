@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 import rulingData from '@/data/umrah/prohibitions.json';
+import type { SearchIndex } from '@/lib/text/create-search-index';
+import { normalizeSearchText } from '@/lib/text/normalize-search-text';
 
 import { localizedTextSchema } from './guidance';
 
@@ -29,12 +31,17 @@ export function getRulings(): Ruling[] {
   return v.parse(v.array(rulingSchema), rulingData);
 }
 
-/** Returns `rulings` as list rows, each group after its heading. */
-export function groupRulings(rulings: readonly Ruling[]): RulingRow[] {
+function createRulingRow(ruling: Ruling): RulingRow {
+  return { type: 'ruling', ruling };
+}
+
+/** Returns the matches of `query`, best first; for a blank `query`, every group after its heading. */
+export function listRulingRows(index: SearchIndex<Ruling>, query: string): RulingRow[] {
+  const rulings = index.search(query);
+  if (normalizeSearchText(query) !== '') return rulings.map(createRulingRow);
+
   return RULING_GROUPS.flatMap((group): RulingRow[] => [
     { type: 'heading', group },
-    ...rulings
-      .filter((ruling) => ruling.group === group)
-      .map((ruling) => ({ type: 'ruling' as const, ruling })),
+    ...rulings.filter((ruling) => ruling.group === group).map(createRulingRow),
   ]);
 }

@@ -1,1 +1,36 @@
-export const prohibitions = {} as const;
+export const prohibitions = {
+  title: 'محظورات الإحرام',
+  search: 'ابحث في القائمة',
+  forgettingNotice:
+    'فعلت محظورًا ناسيًا أو جاهلًا؟ اتركه فورًا، ولا شيء عليك في أكثر الأحوال. التفصيل في «الفدية».',
+  headings: {
+    everyone: 'محظورات على الجميع',
+    men: 'محظورات خاصة بالرجال',
+    women: 'محظورات خاصة بالنساء',
+    expiation: 'إذا فعلت محظورًا',
+    allowed: 'مباحات يُظن أنها محظورة',
+    unconfirmed: 'مسائل يُسأل عنها أهل العلم',
+  },
+  statuses: {
+    everyone: 'محظور على الرجال والنساء',
+    men: 'محظور على الرجال',
+    women: 'محظور على النساء',
+    expiation: 'ما يلزمك',
+    allowed: 'جائز',
+    unconfirmed: 'لا نذكر فيه حكمًا',
+  },
+  shortcuts: { men: 'الرجال', women: 'النساء', expiation: 'الفدية', allowed: 'الجائز' },
+  consequence: 'إذا فُعل عمدًا',
+  fidyah: 'فدية: صيام 3 أيام، أو إطعام 6 مساكين، أو ذبح شاة.',
+  resultCount_zero: 'لا نتائج',
+  resultCount_one: 'نتيجة واحدة',
+  resultCount_two: 'نتيجتان',
+  resultCount_few: '{{count}} نتائج',
+  resultCount_many: '{{count}} نتيجة',
+  resultCount_other: '{{count}} نتيجة',
+  empty: {
+    title: 'لم نجد ما تبحث عنه',
+    message: 'جرّب كلمة واحدة، مثل «عطر» أو «جوارب» أو «مظلة». وما لم تجده في القائمة فاسأل عنه أهل العلم.',
+    action: 'اعرض القائمة كاملة',
+  },
+} as const;

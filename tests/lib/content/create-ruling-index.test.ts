@@ -49,9 +49,12 @@ test('a stop word alone is searched as the start of a word', () => {
   expect(searchIds('in')).toContain('intimacy');
 });
 
-test.each(['socks', 'جوارب'])('"%s" finds the ruling for men and the one for women', (query) => {
-  expect(searchIds(query).sort()).toEqual(['fitted-clothes', 'women-clothes']);
-});
+test.each(['socks', 'جوارب'])(
+  '"%s" finds the prohibition for men, then the permission for women',
+  (query) => {
+    expect(searchIds(query)).toEqual(['fitted-clothes', 'women-clothes']);
+  },
+);
 
 test.each(['ar', 'en'])('every ruling is found by its title in %s', (language) => {
   const unfoundRulings = rulings.filter(({ id, title }) => !searchIds(title[language]).includes(id));

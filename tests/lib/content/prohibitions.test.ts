@@ -1,4 +1,7 @@
-import { getRulings, groupRulings } from '@/lib/content/prohibitions';
+import { createRulingIndex } from '@/lib/content/create-ruling-index';
+import { getRulings, listRulingRows } from '@/lib/content/prohibitions';
+
+const searchIndex = createRulingIndex(getRulings());
 
 function listIds(predicate) {
   return getRulings()
@@ -6,16 +9,19 @@ function listIds(predicate) {
     .map(({ id }) => id);
 }
 
-test('every ruling is listed once, under the heading of its group', () => {
-  const rows = groupRulings(getRulings());
+test.each(['', '  ', '؟'])(
+  'the blank query "%s" lists every ruling under the heading of its group',
+  (query) => {
+    const rows = listRulingRows(searchIndex, query);
 
-  const listedRulings = rows.flatMap((row, index) => {
-    const heading = rows.slice(0, index).findLast(({ type }) => type === 'heading');
-    return row.type === 'ruling' ? [{ ...row.ruling, group: heading.group }] : [];
-  });
+    const listedRulings = rows.flatMap((row, index) => {
+      const heading = rows.slice(0, index).findLast(({ type }) => type === 'heading');
+      return row.type === 'ruling' ? [{ ...row.ruling, group: heading.group }] : [];
+    });
 
-  expect(listedRulings).toEqual(getRulings());
-});
+    expect(listedRulings).toEqual(getRulings());
+  },
+);
 
 test.each([
   ['men', ['fitted-clothes', 'head-covering', 'face-covering']],
@@ -39,4 +45,10 @@ test('every unconfirmed item refers the pilgrim to a scholar', () => {
   const unconfirmedIds = listIds(({ group }) => group === 'unconfirmed');
 
   expect(listIds(({ text }) => text.en.endsWith('Ask a scholar.'))).toEqual(unconfirmedIds);
+});
+
+test('search results are ranked across the groups, without headings', () => {
+  const rows = listRulingRows(searchIndex, 'stitches');
+
+  expect(rows[0]).toMatchObject({ type: 'ruling', ruling: { id: 'stitches', group: 'allowed' } });
 });
