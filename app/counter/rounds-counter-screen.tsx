@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import type { RootScreenProps } from '@/app/navigation/routes';
 
-// Not implemented yet.
-export function RoundsCounterScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="RoundsCounter" />}>{null}</Screen>;
+import { CounterView } from './counter-view';
+
+export function RoundsCounterScreen({ route }: RootScreenProps<'RoundsCounter'>): ReactElement {
+  return <CounterView key={route.params.stage} counterId={route.params.stage} />;
 }

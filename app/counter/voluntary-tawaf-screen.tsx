@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { CounterView } from './counter-view';
 
-// Not implemented yet.
 export function VoluntaryTawafScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="VoluntaryTawaf" />}>{null}</Screen>;
+  return <CounterView counterId="voluntary-tawaf" />;
 }

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 export const ROUNDS_PER_RITE = 7;
 
+export const ROUND_NUMBERS = Array.from({ length: ROUNDS_PER_RITE }, (_, index) => index + 1);
+
 const RAPID_COUNT_INTERVAL_MS = 10_000;
 
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());

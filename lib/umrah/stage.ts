@@ -15,3 +15,8 @@ export type SaiDirection = 'to-marwah' | 'to-safa';
 export function isCountedStage(stage: Stage): stage is CountedStage {
   return stage === 'tawaf' || stage === 'sai';
 }
+
+/** Returns the rite whose rounds `counterId` counts. */
+export function getCounterStage(counterId: CounterId): CountedStage {
+  return counterId === 'sai' ? 'sai' : 'tawaf';
+}

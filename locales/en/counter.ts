@@ -1,9 +1,10 @@
 export const counter = {
-  titles: { tawaf: 'Tawaf', sai: 'Sa‘i', 'voluntary-tawaf': 'Voluntary Tawaf' },
+  voluntary: 'Voluntary',
+  tools: { whatIf: 'What if…', personalSupplications: 'My du‘as' },
   ringCaption: 'of 7 completed',
   progress_one: '{{count}} of 7 rounds completed',
   progress_other: '{{count}} of 7 rounds completed',
-  ordinals: { 1: '1', 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' },
+  ordinals: { first: '1', second: '2', third: '3', fourth: '4', fifth: '5', sixth: '6', seventh: '7' },
   currentRound: 'You are now in round {{ordinal}}',
   allRoundsDone: 'All seven rounds are complete',
   firstRoundHelp: {
@@ -18,18 +19,20 @@ export const counter = {
     ramal: 'Ramal: brisk steps in rounds 1–3',
     harwalah: 'Harwalah: run between the green markers',
   },
+  markedDone: 'You marked this stage as done. Counting a round reopens it.',
   forMen: 'Men · {{hint}}',
   increment: 'Round completed',
-  incrementLabel: '+1, round completed',
-  undo: 'Undo',
   reset: {
-    action: 'Reset',
     title: 'Reset the count to 0?',
     message: 'The counter shows {{roundCount}} of 7. To take back one round only, use Undo.',
     confirm: 'Reset to 0',
     cancel: 'Keep my count',
   },
-  rapid: { message: 'Two rounds were counted within seconds.', undo: 'Undo the last one' },
+  rapid: {
+    message: 'Two rounds were counted within seconds.',
+    undo: 'Take one back',
+    dismiss: 'It is correct',
+  },
   upcomingPrayer: {
     title: '{{prayer}} in {{duration}}',
     message: 'Stop to pray, then continue from the same spot. Your count is kept.',
@@ -43,21 +46,8 @@ export const counter = {
     complete: 'Exit to see what comes next',
   },
   completion: {
-    titles: {
-      tawaf: 'Tawaf is complete',
-      sai: 'Sa‘i is complete',
-      'voluntary-tawaf': 'Tawaf is complete',
-    },
-    steps: {
-      coverShoulder: 'Cover your right shoulder again.',
-      prayTwoRakahs: 'Pray two rak‘ahs behind Maqam Ibrahim, or anywhere in the mosque.',
-      drinkZamzam: 'Drink Zamzam water.',
-      shaveOrShorten: 'Shave or shorten the hair of the whole head.',
-      shorten: 'Cut a fingertip’s length from the ends of your hair.',
-      remainInIhram: 'You remain in Ihram until the hair is cut.',
-    },
-    startSai: 'Go on to Sa‘i',
-    startTahallul: 'Go on to Tahallul',
+    title: '{{stage}} is complete',
+    nextStage: 'Go on to {{stage}}',
     startAnotherTawaf: 'Start another Tawaf',
   },
 } as const;

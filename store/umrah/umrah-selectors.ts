@@ -1,5 +1,6 @@
 import { countRounds, type RoundLog } from '@/lib/umrah/round-logs';
 import type { CounterId } from '@/lib/umrah/stage';
+import { areAllStagesDone } from '@/lib/umrah/stage-progress';
 import type { UmrahSession } from '@/lib/umrah/umrah-session';
 import type { RootState } from '@/store/root-reducer';
 
@@ -30,4 +31,10 @@ export function selectRoundCount(state: RootState, counterId: CounterId): number
 /** False while counting needs a session to be started first. */
 export function selectCanCount(state: RootState, counterId: CounterId): boolean {
   return counterId === 'voluntary-tawaf' || selectActiveSession(state) !== null;
+}
+
+/** Whether Tahallul ended the latest session while another stage was unfinished. */
+export function selectHasEndedUnfinished(state: RootState): boolean {
+  const session = selectStoredSession(state);
+  return session?.status === 'completed' && !areAllStagesDone(session);
 }

@@ -1,8 +1,17 @@
-import { addRound, createUmrahSession, markStageDone } from '@/lib/umrah/umrah-session';
+import { isCountedStage, type Stage, STAGES } from '@/lib/umrah/stage';
+import { addRound, createUmrahSession, markStageDone, type UmrahSession } from '@/lib/umrah/umrah-session';
 
 export const SESSION_START_MS = Date.parse('2027-01-15T05:00:00Z');
 
 const STEP_DURATION_MS = 5 * 60_000;
+
+type SessionOptions = {
+  id?: string;
+  startMs?: number;
+  tawafRoundCount?: number;
+  saiRoundCount?: number;
+  doneStages?: Stage[];
+};
 
 /** Builds a session in rite order, with five minutes for each round and each stage that is marked done. */
 export function createSession({
@@ -11,13 +20,13 @@ export function createSession({
   tawafRoundCount = 0,
   saiRoundCount = 0,
   doneStages = [],
-} = {}) {
-  const roundCounts = { ihram: 0, tawaf: tawafRoundCount, sai: saiRoundCount, tahallul: 0 };
+}: SessionOptions = {}): UmrahSession {
+  const roundCounts = { tawaf: tawafRoundCount, sai: saiRoundCount };
   let nowMs = startMs;
   let session = createUmrahSession(id, nowMs);
 
-  for (const [stage, roundCount] of Object.entries(roundCounts)) {
-    for (let round = 1; round <= roundCount; round++) {
+  for (const stage of STAGES) {
+    for (let round = 1; isCountedStage(stage) && round <= roundCounts[stage]; round++) {
       session = addRound(session, stage, { id: `${stage}-${round}`, atMs: (nowMs += STEP_DURATION_MS) });
     }
     if (doneStages.includes(stage)) session = markStageDone(session, stage, (nowMs += STEP_DURATION_MS));
@@ -25,11 +34,11 @@ export function createSession({
   return session;
 }
 
-export function createCompletedSession(overrides = {}) {
+export function createCompletedSession(options: SessionOptions = {}): UmrahSession {
   return createSession({
     tawafRoundCount: 7,
     saiRoundCount: 7,
     doneStages: ['ihram', 'tahallul'],
-    ...overrides,
+    ...options,
   });
 }

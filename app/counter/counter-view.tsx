@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { StartUmrahSheet } from '@/app/umrah/start-umrah-sheet';
+import { CountControls } from '@/components/count-controls';
+import { Screen } from '@/components/ui/screen';
+import { SPACING } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { ROUNDS_PER_RITE } from '@/lib/umrah/round-logs';
+import type { CounterId } from '@/lib/umrah/stage';
+import { countRound, undoRound } from '@/store/umrah/counter-thunks';
+import { selectCanCount, selectRoundCount } from '@/store/umrah/umrah-selectors';
+
+import { CompletionSheet } from './completion-sheet';
+import { CounterDial } from './counter-dial';
+import { CounterHeader } from './counter-header';
+import { FullScreenCounter } from './full-screen-counter';
+import { RoundInProgress } from './round-in-progress';
+
+export function CounterView({ counterId }: { counterId: CounterId }): ReactElement {
+  const t = useTranslator();
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const roundCount = useAppSelector((state) => selectRoundCount(state, counterId));
+  const canCount = useAppSelector((state) => selectCanCount(state, counterId));
+  const [overlay, setOverlay] = useState<'start' | 'start-and-count' | 'full-screen' | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const isComplete = roundCount === ROUNDS_PER_RITE;
+
+  // The counter stays mounted under the screens that it opens, so the display stays on there too.
+  useKeepAwake();
+
+  // Brings the new count into view for a pilgrim who had scrolled down to a supplication.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [roundCount]);
+
+  function incrementCount(): void {
+    dispatch(countRound(counterId));
+  }
+
+  function closeOverlay(): void {
+    setOverlay(null);
+  }
+
+  return (
+    <>
+      <Screen
+        scrollRef={scrollRef}
+        isScrollable={!isComplete}
+        header={
+          <CounterHeader
+            counterId={counterId}
+            roundCount={roundCount}
+            onOpenFullScreen={() => setOverlay(canCount ? 'full-screen' : 'start')}
+          />
+        }
+        footer={
+          <CountControls
+            increment={{
+              testID: 'round-increment',
+              label: t('counter.increment'),
+              disabled: isComplete,
+              onPress: canCount ? incrementCount : () => setOverlay('start-and-count'),
+            }}
+            undo={{
+              testID: 'round-undo',
+              disabled: roundCount === 0,
+              onPress: () => dispatch(undoRound(counterId)),
+            }}
+          />
+        }
+      >
+        <View style={[styles.body, isComplete && styles.completedBody]}>
+          <CounterDial counterId={counterId} roundCount={roundCount} />
+          {isComplete ? (
+            <CompletionSheet counterId={counterId} />
+          ) : (
+            <RoundInProgress counterId={counterId} roundCount={roundCount} />
+          )}
+        </View>
+      </Screen>
+      {/* Outside Screen, whose content remounts at round 7. */}
+      {isFocused && overlay === 'full-screen' && (
+        <FullScreenCounter counterId={counterId} onExit={closeOverlay} />
+      )}
+      {overlay === 'start' && <StartUmrahSheet onClose={closeOverlay} />}
+      {overlay === 'start-and-count' && <StartUmrahSheet onStarted={incrementCount} onClose={closeOverlay} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.sm },
+  completedBody: { flex: 1, paddingHorizontal: SPACING.lg },
+});

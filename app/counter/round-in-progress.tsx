@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { SaiOrderWarning } from '@/app/umrah/sai-order-warning';
+import { Notice } from '@/components/ui/notice';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useAppSelector } from '@/hooks/use-store';
+import type { CounterId } from '@/lib/umrah/stage';
+import { selectActiveSession } from '@/store/umrah/umrah-selectors';
+
+import { RoundHeading } from './round-heading';
+import { RapidCountNotice } from './rapid-count-notice';
+import { RoundHints } from './round-hints';
+import { UpcomingPrayerNotice } from './upcoming-prayer-notice';
+
+type RoundInProgressProps = { counterId: CounterId; roundCount: number };
+
+/** Everything under the ring before round 7 is counted. */
+export function RoundInProgress({ counterId, roundCount }: RoundInProgressProps): ReactElement {
+  const t = useTranslator();
+  const isMarkedDone = useAppSelector(
+    (state) => counterId !== 'voluntary-tawaf' && Boolean(selectActiveSession(state)?.doneAt[counterId]),
+  );
+
+  return (
+    <>
+      <RoundHeading counterId={counterId} />
+      <RapidCountNotice counterId={counterId} />
+      <UpcomingPrayerNotice />
+      {counterId === 'sai' && <SaiOrderWarning />}
+      {isMarkedDone && <Notice message={t('counter.markedDone')} />}
+      <RoundHints counterId={counterId} round={roundCount + 1} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useTranslator } from '@/hooks/use-appearance';
+import { useAppDispatch, useSetting } from '@/hooks/use-store';
+import { settingsChanged } from '@/store/settings/settings-slice';
+
+const PILGRIMS = ['man', 'woman', 'both'] as const;
+
+export function PilgrimPicker(): ReactElement {
+  const t = useTranslator();
+  const dispatch = useAppDispatch();
+
+  return (
+    <SegmentedControl
+      label={t('umrah.pilgrim.label')}
+      segments={PILGRIMS.map((value) => ({ value, label: t(`umrah.pilgrim.${value}`) }))}
+      value={useSetting('pilgrim')}
+      onChange={(pilgrim) => dispatch(settingsChanged({ pilgrim }))}
+    />
+  );
+}
