@@ -7,9 +7,9 @@ import type { Ruling } from './prohibitions';
 const STOP_WORDS = new Set(
   [
     'can may could do does is are it i we my a an the to in on of for while during what about',
-    'allowed permitted permissible ok okay forbidden prohibited use using wear wearing ihram',
+    'allowed permitted permissible ok okay forbidden prohibited use using wear wearing ihram prohibitions',
     'هل ما ماذا حكم يجوز جائز يحرم ممنوع مسموح أقدر يمكن يمكنني أستطيع لي أن في أثناء',
-    'لبس ألبس ارتداء استعمال أستعمل استخدام أستخدم وضع الإحرام للمحرم للمحرمة',
+    'لبس ألبس ارتداء استعمال أستعمل استخدام أستخدم وضع محظورات الإحرام للمحرم للمحرمة',
   ].flatMap((line) => normalizeSearchText(line).split(' ')),
 );
 

@@ -28,7 +28,8 @@ test.each([
   ['underwear', 'fitted-clothes'],
   ['نظاره', 'accessories'],
   ['كمامه', 'face-mask'],
-  ['deodorant', 'toiletries'],
+  ['scented deodorant', 'toiletries'],
+  ['محظورات الإحرام للنساء', 'niqab'],
   ['نسيت', 'forgetting'],
   ['كفاره', 'fidyah'],
 ])('"%s" finds %s first', (query, expectedId) => {
