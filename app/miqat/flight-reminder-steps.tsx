@@ -9,42 +9,43 @@ import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { FLIGHT_STEPS, getFlightStepTimeMs, type FlightStep } from '@/lib/miqat/flight-reminder';
 import { formatDuration } from '@/lib/time/format-duration';
-import { flightLandingChanged, selectScheduledAlerts } from '@/store/alerts/alerts-slice';
+import {
+  flightLandingChanged,
+  selectAlertPermission,
+  selectHasSchedulingFailed,
+} from '@/store/alerts/alerts-slice';
 
 const STEP_ICONS: Record<FlightStep, IconName> = { changeClothes: 'hanger', beReady: 'bullhorn-outline' };
 
 type FlightReminderStepsProps = { landingAtMs: number; nowMs: number };
 
-/** A step that is due shows its advice. A later step promises an alert only if the system accepted one. */
+/** A step that is due shows its advice. A later step promises an alert only while alerts work. */
 export function FlightReminderSteps({ landingAtMs, nowMs }: FlightReminderStepsProps): ReactElement {
   const t = useTranslator();
   const dispatch = useAppDispatch();
-  const scheduledAlerts = useAppSelector(selectScheduledAlerts);
-
-  function describeWait(stepAtMs: number): string {
-    const hasAlert = scheduledAlerts.some(
-      ({ channel, fireAtMs }) => channel === 'flight' && fireAtMs === stepAtMs,
-    );
-    const duration = formatDuration(stepAtMs - nowMs, t);
-    return t(hasAlert ? 'miqat.flight.alertIn' : 'miqat.flight.dueIn', { duration });
-  }
+  const permission = useAppSelector(selectAlertPermission);
+  const hasSchedulingFailed = useAppSelector(selectHasSchedulingFailed);
+  const waitKey = permission === 'granted' && !hasSchedulingFailed ? 'alertIn' : 'dueWithoutAlert';
 
   return (
     <>
+      <AlertPermissionNotice />
       {FLIGHT_STEPS.map((step) => {
         const stepAtMs = getFlightStepTimeMs(step, landingAtMs);
         const isDue = stepAtMs <= nowMs;
+        const duration = formatDuration(stepAtMs - nowMs, t);
         return (
           <Notice
             key={step}
             icon={STEP_ICONS[step]}
             tone={isDue ? 'gold' : 'accent'}
             title={t(`miqat.flight.steps.${step}.title`)}
-            message={isDue ? t(`miqat.flight.steps.${step}.advice`) : describeWait(stepAtMs)}
+            message={
+              isDue ? t(`miqat.flight.steps.${step}.advice`) : t(`miqat.flight.${waitKey}`, { duration })
+            }
           />
         );
       })}
-      <AlertPermissionNotice />
       <AppText variant="caption" color="textSecondary">
         {t('miqat.flight.disclaimer')}
       </AppText>

@@ -2,12 +2,13 @@ export const miqat = {
   title: 'Miqats',
   subtitle: 'Where Ihram begins',
   miqatsHeading: 'The five miqats',
+  diagramCaption: 'Their directions from Makkah, with north at the top. Not to scale.',
   rulingsHeading: 'Where do I enter Ihram?',
   flight: {
     title: 'Flight reminder',
     destinationQuestion: 'Where does your plane land?',
     destinations: { jeddahOrTaif: 'Jeddah or Taif', madinah: 'Madinah' },
-    madinahTitle: 'No Ihram on the plane',
+    madinahTitle: 'No need for Ihram on the plane',
     madinahAdvice:
       'Your miqat is Dhul-Hulayfah (Abyar Ali). Enter Ihram there when you leave Madinah for Makkah.',
     timeLeft: 'Time left until landing',
@@ -22,9 +23,9 @@ export const miqat = {
     cancel: 'Cancel the reminder',
     landingIn: 'Landing in {{duration}}',
     alertIn: 'Alert in {{duration}}',
-    dueIn: 'In {{duration}}',
+    dueWithoutAlert: 'In {{duration}}, with no alert',
     disclaimer:
-      'We remind you 2 hours and 1 hour before landing. These margins are the app’s own: it does not know when you cross the miqat, so follow the crew’s announcement.',
+      'We remind you 2 hours and 1 hour before landing, in airplane mode too, so keep the sound on. These margins are the app’s own: it does not know when you cross the miqat, so follow the crew’s announcement.',
     steps: {
       changeClothes: {
         title: 'Change into your Ihram clothes',
