@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Circle, G, Line, Text } from 'react-native-svg';
+import { Circle, G, Line } from 'react-native-svg';
 
-import { INTERFACE_FONTS } from '@/constants/typography';
 import { useTheme, useTranslator } from '@/hooks/use-appearance';
 
 import { Arrowhead } from './arrowhead';
@@ -10,6 +9,7 @@ import { Drawing } from './drawing';
 import { ILLUSTRATION_COLORS } from './illustration-colors';
 import { KaabaTopView } from './kaaba-top-view';
 import { LegendRow } from './legend-row';
+import { NumberBadge } from './number-badge';
 import {
   getPlanPoint,
   KAABA_CENTER,
@@ -27,26 +27,6 @@ const CALLOUTS: { landmark: Landmark; badge: Point }[] = [
   { landmark: 'hijr', badge: { x: 52, y: 28 } },
   { landmark: 'yemeniCorner', badge: { x: KAABA_CENTER.x, y: 178 } },
 ];
-
-function NumberBadge({ x, y, number }: Point & { number: number }): ReactElement {
-  const { colors } = useTheme();
-
-  return (
-    <G>
-      <Circle cx={x} cy={y} r={12} fill={colors.primary} />
-      <Text
-        x={x}
-        y={y + 5}
-        fill={colors.onPrimary}
-        fontFamily={INTERFACE_FONTS.bold}
-        fontSize={14}
-        textAnchor="middle"
-      >
-        {number}
-      </Text>
-    </G>
-  );
-}
 
 function Callout({ landmark, badge, number }: (typeof CALLOUTS)[number] & { number: number }): ReactElement {
   const { x, y } = getPlanPoint(LANDMARKS[landmark]);
