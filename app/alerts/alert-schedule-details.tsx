@@ -45,7 +45,7 @@ export function AlertScheduleDetails(): ReactElement {
         <StaticRow
           icon="bell-ring-outline"
           title={t('alerts.status.nextAlert')}
-          subtitle={`${nextAlert.title}\n${formatInstant(nextAlert.fireAtMs)}`}
+          subtitle={`${t(`alerts.channels.${nextAlert.channel}`)}\n${formatInstant(nextAlert.fireAtMs)}`}
         />
       )}
       {lastAdhan && (

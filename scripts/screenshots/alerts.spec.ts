@@ -5,11 +5,10 @@ const ALL_REMINDERS = { preReminderMin: 10, adhkarReminders: true } as const;
 test('alert status when scheduled', async ({ open, capture, scroll, page, t }) => {
   await open('/alerts', { alerts: 'granted', settings: ALL_REMINDERS });
   await capture('alerts-scheduled');
-  await page.getByRole('button', { name: t('alerts.status.sendTest') }).click();
-  await scroll(0.7);
-  await capture('alerts-test-sent');
   await scroll();
   await capture('alerts-tips');
+  await page.getByRole('button', { name: t('alerts.status.sendTest') }).click();
+  await capture('alerts-test-sent');
 });
 
 for (const alerts of ['undetermined', 'denied', 'throw']) {
@@ -22,6 +21,15 @@ for (const alerts of ['undetermined', 'denied', 'throw']) {
 test('alert status without a location', async ({ open, capture }) => {
   await open('/alerts', { alerts: 'granted', settings: { cityId: null, lat: null, lng: null, tz: null } });
   await capture('alerts-no-location');
+});
+
+test('alert status with everything switched off', async ({ open, capture }) => {
+  const isAdhanEnabledByPrayer = { fajr: false, dhuhr: false, asr: false, maghrib: false, isha: false };
+  await open('/alerts', {
+    alerts: 'granted',
+    records: { 'alerts/preferences': { isAdhanEnabledByPrayer, isOfferDismissed: false } },
+  });
+  await capture('alerts-switched-off');
 });
 
 test('alert settings', async ({ open, capture, page, t }) => {

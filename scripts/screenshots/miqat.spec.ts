@@ -7,7 +7,7 @@ test('miqat guide', async ({ open, capture, scroll, page, t, language }) => {
   await capture('miqat');
   await page.getByRole('radio', { name: t('miqat.flight.destinations.madinah') }).click();
   await capture('miqat-madinah');
-  await scroll(0.9);
+  await scroll(0.4);
   await capture('miqat-list');
   for (const { title } of MIQAT_CONTENT.rulings.slice(-2)) {
     await page.getByRole('button', { name: title[language] }).click();

@@ -21,7 +21,6 @@ export const scheduledAlertsSchema = v.array(
     id: v.string(),
     fireAtMs: instantSchema,
     channel: v.picklist(ALERT_CHANNELS),
-    title: v.string(),
   }),
 );
 

@@ -46,7 +46,7 @@ function synchronizeAlerts(): AppThunk<Promise<boolean>> {
     const acceptedAlerts = await alertScheduler.getPendingAlerts();
     const scheduledAlerts = plan
       .filter((alert) => alert.fireAtMs <= clock.now() || includesAlert(acceptedAlerts, alert))
-      .map(({ id, fireAtMs, channel, title }) => ({ id, fireAtMs, channel, title }));
+      .map(({ id, fireAtMs, channel }) => ({ id, fireAtMs, channel }));
     dispatch(scheduledAlertsChanged(scheduledAlerts));
     return hasSucceeded;
   };

@@ -9,6 +9,7 @@ import {
 } from '@/store/alerts/alert-thunks';
 import { flightLandingChanged } from '@/store/alerts/alerts-slice';
 import { rescheduleAlerts } from '@/store/alerts/reschedule-alerts';
+import { calculationOptionsChanged } from '@/store/calculation/calculation-slice';
 import { chooseCity, switchToGps } from '@/store/location/location-thunks';
 import { refreshInBackground } from '@/store/refresh-in-background';
 import { settingsChanged } from '@/store/settings/settings-slice';
@@ -84,6 +85,15 @@ describe('triggers', () => {
 
     expect(scheduler.scheduledAlerts[0].fireAt).toEqual(MAKKAH_MAGHRIB);
     expect(scheduler.scheduledAlerts.filter(({ body }) => body.includes('Riyadh'))).toEqual([]);
+  });
+
+  test('a change of calculation options moves the alerts', async () => {
+    const { scheduler, dispatch } = await openApp({ now: '2027-02-20T19:00+03:00' });
+    const minuteOffsetsByPrayer = { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 5 };
+
+    await dispatch(calculationOptionsChanged({ minuteOffsetsByPrayer }));
+
+    expect(scheduler.scheduledAlerts[0].fireAt).toEqual(new Date('2027-02-20T20:26+03:00'));
   });
 
   test('a change of language translates the alerts and the channel names', async () => {
