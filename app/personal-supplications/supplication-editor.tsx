@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
@@ -51,6 +51,25 @@ export function SupplicationEditor({
     else onClose();
   }
 
+  // The question stays in this sheet, because iOS can drop a dismissal when two modals close together.
+  if (isConfirmingDiscard) {
+    const cancelDiscard = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet
+        title={t('personalSupplications.discard.title')}
+        onClose={cancelDiscard}
+        footer={
+          <>
+            <Button variant="danger" label={t('personalSupplications.discard.confirm')} onPress={onClose} />
+            <Button label={t('personalSupplications.discard.cancel')} onPress={cancelDiscard} />
+          </>
+        }
+      >
+        <AppText color="textSecondary">{t('personalSupplications.discard.message')}</AppText>
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       title={t(original ? 'personalSupplications.editor.editTitle' : 'personalSupplications.editor.addTitle')}
@@ -65,17 +84,6 @@ export function SupplicationEditor({
       }
     >
       <SupplicationFields draft={draft} showsBlankError={wasSaveRejected} onChange={onChange} />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('personalSupplications.discard.title')}
-          message={t('personalSupplications.discard.message')}
-          confirmLabel={t('personalSupplications.discard.confirm')}
-          cancelLabel={t('personalSupplications.discard.cancel')}
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }

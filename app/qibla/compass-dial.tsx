@@ -11,10 +11,10 @@ import { DIAL_RADIUS, DIAL_VIEW_SIZE, DialFrame, DialRose } from './dial-drawing
 import { DialMarker } from './dial-marker';
 
 const MAX_SIZE = 400;
-const MAX_WINDOW_HEIGHT_RATIO = 0.48;
+const MAX_WINDOW_HEIGHT_RATIO = 0.45;
 // In the units of the dial's drawings.
 const BADGE_SIZE = 30;
-const LABEL_RADIUS = DIAL_RADIUS - 27;
+const LABEL_RADIUS = DIAL_RADIUS - 28;
 const LABEL_FONT_SIZE = 10;
 
 const CARDINAL_BEARINGS = [
@@ -79,6 +79,6 @@ export const CompassDial = memo(function CompassDial({
 });
 
 const styles = StyleSheet.create({
-  dial: { alignSelf: 'center' },
+  dial: { alignSelf: 'center', overflow: 'hidden' },
   badge: { borderWidth: 2, borderRadius: RADIUS.pill },
 });

@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/use-appearance';
 import { toRadians } from '@/lib/math/angles';
 
 /** The drawings are `DIAL_VIEW_SIZE` units wide, with the origin at the centre. */
-export const DIAL_VIEW_SIZE = 228;
+export const DIAL_VIEW_SIZE = 210;
 export const DIAL_RADIUS = 88;
 
 const VIEW_BOX = `${-DIAL_VIEW_SIZE / 2} ${-DIAL_VIEW_SIZE / 2} ${DIAL_VIEW_SIZE} ${DIAL_VIEW_SIZE}`;
@@ -44,8 +44,7 @@ export function DialFrame({ size, isFacing }: { size: number; isFacing: boolean 
         stroke={isFacing ? colors.accent : colors.track}
         strokeWidth={isFacing ? 2.5 : 1}
       />
-      <Path d="M0 -113l7 9h-14z" fill={colors.accent} />
-      <Path d={`M0 -105V${-DIAL_RADIUS}`} stroke={colors.accent} strokeWidth={2.5} />
+      <Path d={`M0 ${-DIAL_RADIUS - 2}l-7 -11h14z`} fill={colors.accent} />
     </Svg>
   );
 }
@@ -66,7 +65,7 @@ export function DialRose({ size, bearingDegrees }: { size: number; bearingDegree
         <Rect {...STAR_SQUARE} transform="rotate(45)" />
       </G>
       <G transform={`rotate(${bearingDegrees})`} fill={colors.gold}>
-        <Path d="M0 -51L6 0H-6z" />
+        <Path d="M0 -48L6 0H-6z" />
         <Circle r={8} />
       </G>
       <Circle r={3} fill={colors.onGold} />

@@ -38,10 +38,9 @@ export function NearKaabaState({ mode }: { mode: Exclude<QiblaMode, 'compass'> }
       {mode === 'needs-fix' && <GpsFailureNotice message={t('qibla.nearby.needs-fix.failure')} />}
       <Button
         icon="crosshairs-gps"
-        variant={mode === 'at-kaaba' ? 'secondary' : 'primary'}
+        variant={mode === 'needs-fix' || mode === 'imprecise-fix' ? 'primary' : 'secondary'}
         label={t(mode === 'needs-fix' ? 'location.useMyLocation' : 'qibla.refreshLocation')}
         isLoading={mode === 'locating'}
-        disabled={mode === 'locating'}
         onPress={() => void dispatch(switchToGps())}
       />
       {mode === 'imprecise-fix' && (
@@ -56,6 +55,6 @@ export function NearKaabaState({ mode }: { mode: Exclude<QiblaMode, 'compass'> }
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   halo: { padding: SPACING.md, borderRadius: RADIUS.pill },
 });

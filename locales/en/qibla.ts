@@ -6,7 +6,7 @@ export const qibla = {
   angle_other: '{{count}}°',
   cardinal: { north: 'N', east: 'E', south: 'S', west: 'W' },
   starting: 'Starting the compass…',
-  facing: 'You are facing the Qibla',
+  facing: 'Facing the Qibla',
   turnFrom: {
     heading: { left: 'Turn left {{angle}}', right: 'Turn right {{angle}}', none: 'Roughly this way' },
     north: {
@@ -21,7 +21,7 @@ export const qibla = {
     },
   },
   sun: { title: 'Check with the sun', caution: 'Do not look straight at it.' },
-  tip: 'Hold the phone flat or upright, away from metal and magnets.',
+  tip: 'Keep the phone away from metal and magnets.',
   calibration: {
     title: 'The compass needs calibrating',
     message: 'Step away from metal and take off any magnetic case, then move the phone in a figure of eight.',

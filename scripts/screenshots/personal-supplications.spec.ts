@@ -20,7 +20,7 @@ test('supplications: adding the first one', async ({ open, capture, page, t }) =
   await capture('supplications-add');
   await page
     .getByRole('textbox', { name: t('personalSupplications.editor.textLabel'), exact: true })
-    .fill(t('personalSupplications.empty.message').repeat(20));
+    .fill(t('personalSupplications.empty.message').repeat(25));
   await capture('supplications-too-long');
   await page.getByRole('button', { name: t('common.close') }).click();
   await capture('supplications-discard');

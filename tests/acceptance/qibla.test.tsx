@@ -4,7 +4,7 @@ import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app'
 
 const GPS = { locationMode: 'gps' };
 const LONDON = { locationMode: 'city', cityId: 'london' };
-const FACING_TEXT = 'You are facing the Qibla';
+const FACING_TEXT = 'Facing the Qibla';
 
 function renderQibla(options) {
   return renderApp({ path: '/qibla', settings: LONDON, location: 'denied', ...options });

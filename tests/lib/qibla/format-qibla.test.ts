@@ -20,8 +20,8 @@ test.each([
   [0.35, 'north', 'en', 'Face north: that is the Qibla'],
   [-31, 'sun', 'en', 'Face the sun, then turn 31° left.'],
   [2, 'heading', 'ar', 'استدر يمينًا درجتين'],
-  [-5, 'heading', 'ar', 'استدر يسارًا 5 درجات'],
-  [119, 'heading', 'ar', 'استدر يمينًا 119 درجة'],
+  [-5, 'heading', 'ar', 'استدر يسارًا 5\u00A0درجات'],
+  [119, 'heading', 'ar', 'استدر يمينًا 119\u00A0درجة'],
 ])('a rotation of %d from the %s in %s reads "%s"', (rotationDegrees, start, language, expectedText) => {
   expect(formatTurn(toTurn(rotationDegrees), start, getTranslator(language))).toBe(expectedText);
 });
