@@ -24,6 +24,7 @@ export function createRecordStore(
   onOverdueChange: (hasOverdueWrites: boolean) => void,
 ): RecordStore {
   const queuesByGroup = new Map<string, WriteQueue>();
+  let writeCount = 0;
 
   function reportOverdueWrites(): void {
     onOverdueChange([...queuesByGroup.values()].some((queue) => queue.isOverdue()));
@@ -58,6 +59,19 @@ export function createRecordStore(
     return value;
   }
 
+  function enqueueWrite(key: string, text: string | null): void {
+    writeCount += 1;
+    getQueue(key).enqueue({ key, text });
+  }
+
+  async function clear(): Promise<void> {
+    const initialWriteCount = writeCount;
+    await Promise.all([...queuesByGroup.values()].map((queue) => queue.discard()));
+    await storage.multiRemove(await storage.getAllKeys());
+    // A write that arrived meanwhile, such as a GPS fix, would bring its record back.
+    if (writeCount !== initialWriteCount) await clear();
+  }
+
   return {
     async read(key, schema) {
       const pendingText = new Map(getPendingTexts(key)).get(key);
@@ -72,11 +86,8 @@ export function createRecordStore(
         .map(([key, text]) => parseOrQuarantine(key, text, schema))
         .filter((value) => value !== null);
     },
-    write: (key, value) => getQueue(key).enqueue({ key, text: serializeRecord(value) }),
-    remove: (key) => getQueue(key).enqueue({ key, text: null }),
-    async clear() {
-      await Promise.all([...queuesByGroup.values()].map((queue) => queue.discard()));
-      await storage.multiRemove(await storage.getAllKeys());
-    },
+    write: (key, value) => enqueueWrite(key, serializeRecord(value)),
+    remove: (key) => enqueueWrite(key, null),
+    clear,
   };
 }

@@ -10,7 +10,7 @@ export type WriteQueue = {
   enqueue(write: Write): void;
   /** Returns the writes that have not resolved, oldest first. */
   getPendingWrites(): Write[];
-  /** True from the moment a write fails or is slow until the queue is empty. */
+  /** True once a write has failed or the queue has been busy for too long, until the queue is empty. */
   isOverdue(): boolean;
   /** Drops the writes that have not started and resolves when the active one has settled. */
   discard(): Promise<void>;
@@ -21,6 +21,7 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
   let pendingWrites: Write[] = [];
   let activeAttempt: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let slowWriteTimer: ReturnType<typeof setTimeout> | undefined;
   let isOverdue = false;
 
   function setOverdue(value: boolean): void {
@@ -30,21 +31,24 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
   }
 
   async function applyWrite({ key, text }: Write): Promise<boolean> {
-    const slowWriteTimer = setTimeout(() => setOverdue(true), SLOW_WRITE_THRESHOLD_MS);
     try {
       await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
       return true;
     } catch {
       return false;
-    } finally {
-      clearTimeout(slowWriteTimer);
     }
+  }
+
+  function markIdle(): void {
+    clearTimeout(slowWriteTimer);
+    slowWriteTimer = undefined;
+    setOverdue(false);
   }
 
   function startNextWrite(): void {
     clearTimeout(retryTimer);
     const [write] = pendingWrites;
-    if (!write) return setOverdue(false);
+    if (!write) return markIdle();
 
     activeAttempt = applyWrite(write).then((hasSucceeded) => {
       activeAttempt = null;
@@ -63,6 +67,7 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
       // A write holds the whole record, so it supersedes the previous write to the same key.
       if (pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
       pendingWrites.push(write);
+      slowWriteTimer ??= setTimeout(() => setOverdue(true), SLOW_WRITE_THRESHOLD_MS);
       if (!activeAttempt) startNextWrite();
     },
     getPendingWrites: () => [...pendingWrites],
@@ -70,7 +75,7 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
     async discard() {
       pendingWrites = [];
       await activeAttempt;
-      if (pendingWrites.length === 0) setOverdue(false);
+      if (pendingWrites.length === 0) markIdle();
     },
   };
 }

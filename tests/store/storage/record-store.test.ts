@@ -162,6 +162,17 @@ describe('clearing', () => {
     expect(storedTexts.size).toBe(0);
   });
 
+  test('a write that arrives during clear does not outlive it', async () => {
+    const { recordStore, storedTexts, delayNextWrite } = setUpRecordStore();
+    delayNextWrite(500);
+
+    const clearing = recordStore.clear();
+    recordStore.write('a/current', { count: 1 });
+    await Promise.all([clearing, advanceTimers(500)]);
+
+    expect(storedTexts.size).toBe(0);
+  });
+
   test('a failed write is not retried after clear', async () => {
     const { recordStore, storedTexts, failNextWrite } = setUpRecordStore();
     failNextWrite();
