@@ -1,9 +1,29 @@
 import type { ReactElement } from 'react';
 
+import { AdhkarShortcut } from '@/app/adhkar/adhkar-shortcut';
+import { AlertPermissionCard } from '@/app/alerts/alert-permission-card';
+import { OfficialTimesOffer } from '@/app/calculation/official-times-offer';
+import { PrayerHero } from '@/app/prayer-times/prayer-hero';
+import { UmrahSummaryCard } from '@/app/umrah/umrah-summary-card';
+import { LocationNotice } from '@/components/location-notice';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { useLocationRefresh } from '@/hooks/use-location-refresh';
 
-// Not implemented yet.
+import { HomeHeader } from './home-header';
+import { HomeShortcuts } from './home-shortcuts';
+
 export function HomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Home" />}>{null}</Screen>;
+  const pullToRefresh = useLocationRefresh();
+
+  return (
+    <Screen header={<HomeHeader />} pullToRefresh={pullToRefresh}>
+      <PrayerHero />
+      <LocationNotice />
+      <OfficialTimesOffer />
+      <UmrahSummaryCard />
+      <AdhkarShortcut />
+      <HomeShortcuts />
+      <AlertPermissionCard />
+    </Screen>
+  );
 }
