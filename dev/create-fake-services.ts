@@ -16,12 +16,13 @@ import {
   createFakeSystemSettings,
 } from './fakes/simple-fakes';
 
-/** `now`, `location`, `alerts` and `heading` take the values of the preview's query parameters. */
+/** `now`, `location`, `alerts`, `heading` and `widgets` take the values of the preview's query parameters. */
 export type FakeServiceOptions = {
   now?: string;
   location?: string;
   alerts?: string;
   heading?: string;
+  widgets?: string;
   launchUrl?: string;
   storedTexts?: Map<string, string>;
   timeSettings?: TimeSettings;
@@ -46,6 +47,6 @@ export function createFakeServices(options: FakeServiceOptions) {
     systemSettings: createFakeSystemSettings(
       options.timeSettings ?? { timeZone: 'Asia/Riyadh', uses24HourClock: false },
     ),
-    widgetPublisher: createFakeWidgetPublisher(),
+    widgetPublisher: createFakeWidgetPublisher(options.widgets === 'android' ? 'android' : 'ios'),
   } satisfies Services;
 }

@@ -32,6 +32,12 @@ const withAndroidWidgetPicker: ConfigPlugin = (config) =>
       const resourceRoot = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res');
       await writePickerStrings(resourceRoot, 'en');
       await writePickerStrings(resourceRoot, 'ar');
+      // app.json names the English previews, which the library copies to drawable/ under the same file names.
+      fs.cpSync(
+        path.join(mod.modRequest.projectRoot, 'assets/widget-previews/ar'),
+        path.join(resourceRoot, 'drawable-b+ar'),
+        { recursive: true },
+      );
       for (const fileName of fs.readdirSync(path.join(resourceRoot, 'xml'))) {
         if (fileName.startsWith('widgetprovider_'))
           allowOnLockScreen(path.join(resourceRoot, 'xml', fileName));

@@ -9,17 +9,16 @@ import { useServices } from '@/hooks/use-services';
 import type { AndroidWidgetName } from '@/services/widget-publisher/widget-publisher';
 
 import { HomeScreenPreview } from './home-screen-preview';
-import { useWidgetPreview } from './use-widget-preview';
+import type { WidgetPreview } from './use-widget-preview';
 
 const WIDGETS = [
   { name: 'NextPrayer', size: 'small', captionKey: 'widgets.gallery.compact' },
   { name: 'PrayerDay', size: 'large', captionKey: 'widgets.gallery.fullDay' },
 ] as const;
 
-export function AndroidGallery(): ReactElement {
+export function AndroidGallery({ preview }: { preview: WidgetPreview }): ReactElement {
   const t = useTranslator();
   const { widgetPublisher } = useServices();
-  const preview = useWidgetPreview();
   const [refusedWidgetName, setRefusedWidgetName] = useState<AndroidWidgetName | null>(null);
 
   async function pinWidget(widgetName: AndroidWidgetName): Promise<void> {

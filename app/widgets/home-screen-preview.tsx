@@ -10,7 +10,6 @@ import { describeWidgetEntry } from '@/lib/widgets/widget-timeline';
 import { WIDGET_PALETTES } from '@/widgets/widget-palettes';
 
 import { PreviewContent, type PreviewSize } from './preview-content';
-import { PreviewText } from './preview-text';
 import type { WidgetPreview } from './use-widget-preview';
 
 type HomeScreenPreviewProps = WidgetPreview & { size: PreviewSize; caption: string; hasCountdown: boolean };
@@ -27,13 +26,7 @@ export function HomeScreenPreview({ caption, entry, ...contentProps }: HomeScree
         colors={[backgroundStart, backgroundEnd]}
         style={[styles.widget, styles[contentProps.size], { borderColor: colors.border }]}
       >
-        {entry.kind === 'prayer' ? (
-          <PreviewContent entry={entry} {...contentProps} />
-        ) : (
-          <PreviewText fontSize={15} align="center" numberOfLines={3} style={styles.message}>
-            {description}
-          </PreviewText>
-        )}
+        <PreviewContent entry={entry} {...contentProps} />
       </LinearGradient>
       <AppText variant="caption" color="textSecondary" align="center">
         {caption}
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
   small: { width: 158, minHeight: 158 },
   medium: { width: '100%', minHeight: 158 },
   large: { width: '100%', height: 330 },
-  message: { marginVertical: 'auto' },
 });

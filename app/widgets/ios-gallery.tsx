@@ -5,13 +5,12 @@ import { useTranslator } from '@/hooks/use-appearance';
 
 import { HomeScreenPreview } from './home-screen-preview';
 import { LockScreenPreview } from './lock-screen-preview';
-import { useWidgetPreview } from './use-widget-preview';
+import type { WidgetPreview } from './use-widget-preview';
 
 const SIZES = ['small', 'medium', 'large'] as const;
 
-export function IosGallery(): ReactElement {
+export function IosGallery({ preview }: { preview: WidgetPreview }): ReactElement {
   const t = useTranslator();
-  const preview = useWidgetPreview();
 
   return (
     <>

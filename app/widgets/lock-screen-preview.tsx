@@ -40,28 +40,22 @@ export function LockScreenPreview({ entry, locationName }: WidgetPreview): React
         aria-label={`${t('widgets.gallery.lockScreen')}. ${description}`}
         style={styles.wallpaper}
       >
-        {entry.kind === 'prayer' ? (
-          <PrayerLine entry={entry} />
-        ) : (
-          <PreviewText fontSize={15}>{description}</PreviewText>
-        )}
+        <PrayerLine entry={entry} />
         <PreviewText variant="ring" fontSize={64} color="textSecondary">
           {clock.digits}
         </PreviewText>
-        {entry.kind === 'prayer' && (
-          <View style={styles.accessories}>
-            <View style={styles.circular}>
-              <PreviewText fontSize={12}>{entry.nextPrayer.label}</PreviewText>
-              <PreviewText variant="display" fontSize={17}>
-                {entry.nextPrayer.digits}
-              </PreviewText>
-            </View>
-            <View style={styles.rectangular}>
-              <PrayerLine entry={entry} />
-              <PreviewCountdown endMs={entry.endMs} />
-            </View>
+        <View style={styles.accessories}>
+          <View style={styles.circular}>
+            <PreviewText fontSize={12}>{entry.nextPrayer.label}</PreviewText>
+            <PreviewText variant="display" fontSize={17}>
+              {entry.nextPrayer.digits}
+            </PreviewText>
           </View>
-        )}
+          <View style={styles.rectangular}>
+            <PrayerLine entry={entry} />
+            <PreviewCountdown endMs={entry.endMs} />
+          </View>
+        </View>
       </LinearGradient>
     </ThemeOverride>
   );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { PRAYER_ICONS } from '@/components/prayer-icons';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/layout';
-import type { WidgetPrayerEntry } from '@/lib/widgets/widget-timeline';
 
 import { PreviewCountdown, PreviewText } from './preview-text';
 import { PreviewStrip, PreviewTable } from './preview-times';
@@ -12,7 +11,7 @@ import type { WidgetPreview } from './use-widget-preview';
 
 export type PreviewSize = 'small' | 'medium' | 'large';
 
-type ContentProps = WidgetPreview<WidgetPrayerEntry> & {
+type ContentProps = WidgetPreview & {
   size: PreviewSize;
   /** False on Android, where the time takes the countdown's position. */
   hasCountdown: boolean;

@@ -1,6 +1,10 @@
 import type { PrayerDay } from '@/lib/prayer-times/prayer-day';
 import type { WidgetCache } from '@/lib/widgets/widget-cache';
-import type { AndroidWidgetName, WidgetPublisher } from '@/services/widget-publisher/widget-publisher';
+import type {
+  AndroidWidgetName,
+  WidgetPlatform,
+  WidgetPublisher,
+} from '@/services/widget-publisher/widget-publisher';
 
 export interface FakeWidgetPublisher extends WidgetPublisher {
   /** Null until the first publication. */
@@ -12,9 +16,10 @@ export interface FakeWidgetPublisher extends WidgetPublisher {
   readonly pinnedWidgetNames: AndroidWidgetName[];
 }
 
-export function createFakeWidgetPublisher(): FakeWidgetPublisher {
+/** `platform` is the `widgets=` query value. */
+export function createFakeWidgetPublisher(platform: WidgetPlatform = 'ios'): FakeWidgetPublisher {
   const publisher: FakeWidgetPublisher = {
-    platform: 'ios',
+    platform,
     publishedCache: null,
     publishCount: 0,
     supportsPinning: true,

@@ -2,7 +2,7 @@ import { convertToAdjustedHijri } from '@/lib/hijri/convert-to-hijri';
 import { getPrayerLabel } from '@/lib/prayer-times/get-prayer-label';
 import { PRAYER_TIME_NAMES, type PrayerDay, type PrayerTimeName } from '@/lib/prayer-times/prayer-day';
 import { formatClockTime, formatClockTimeParts } from '@/lib/time/format-clock-time';
-import { formatHijriDate, formatWeekday } from '@/lib/time/format-date';
+import { formatDayAndMonth, formatWeekday } from '@/lib/time/format-date';
 import type { Translator } from '@/locales/get-translator';
 
 import type { WidgetCache } from './widget-cache';
@@ -19,6 +19,7 @@ export interface WidgetTime {
 }
 
 export interface WidgetDay {
+  /** The weekday and the Hijri day and month. The year would crowd out the location name. */
   dateText: string;
   times: WidgetTime[];
 }
@@ -43,7 +44,7 @@ export function formatWidgetTime(
 export function formatWidgetDay(prayerDay: PrayerDay, cache: WidgetCache, t: Translator): WidgetDay {
   const hijriDate = convertToAdjustedHijri(prayerDay.date, cache.hijriOffsetDays);
   return {
-    dateText: `${formatWeekday(prayerDay.date, t)} ${formatHijriDate(hijriDate, t)}`,
+    dateText: `${formatWeekday(prayerDay.date, t)} ${formatDayAndMonth('hijri', hijriDate, t)}`,
     times: PRAYER_TIME_NAMES.map((name) => formatWidgetTime(prayerDay, name, cache, t)),
   };
 }

@@ -10,12 +10,9 @@ test('widget gallery on iOS', async ({ open, capture, scroll }) => {
 });
 
 test('widget gallery on Android', async ({ open, capture, scroll, page, t }) => {
-  await open('/settings');
-  await page.evaluate(
-    "Object.assign(devServices.widgetPublisher, { platform: 'android', supportsPinning: false })",
-  );
-  await page.getByRole('button', { name: t('settings.widgets') }).click();
+  await open('/widgets', { widgets: 'android' });
   await capture('widgets-android');
+  await page.evaluate('devServices.widgetPublisher.supportsPinning = false');
   await page.getByRole('button', { name: t('widgets.gallery.fullDay') }).click();
   await scroll(0.5);
   await capture('widgets-android-no-pinning');

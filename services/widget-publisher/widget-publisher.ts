@@ -9,7 +9,7 @@ export type WidgetPlatform = 'ios' | 'android';
 
 export interface WidgetPublisher {
   /** Decides which widgets the gallery shows. */
-  platform: WidgetPlatform;
+  readonly platform: WidgetPlatform;
   /** Replaces the shared cache and redraws every widget as of `nowMs`. */
   publish(cache: WidgetCache, nowMs: number): Promise<void>;
   /** Opens the launcher's "add widget" prompt. Resolves to false where there is none, as on iOS. */

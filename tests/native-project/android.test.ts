@@ -53,6 +53,12 @@ describe.each(ANDROID_WIDGET_NAMES)('widget %s', (widgetName) => {
     expect((await readProvider())['android:updatePeriodMillis']).toBe('1800000');
   });
 
+  test.each(['drawable', 'drawable-b+ar'])('has a picker preview in %s', async (directory) => {
+    const resourceName = (await readProvider())['android:previewImage'].replace('@drawable/', '');
+
+    expect(project.listFiles(`${RESOURCES}/${directory}`)).toContain(`${resourceName}.png`);
+  });
+
   test.each([
     ['values', /^[A-Z]/],
     ['values-b+ar', /^\p{Script=Arabic}/u],
@@ -80,6 +86,12 @@ test('autolinking finds the widget alarm module', () => {
   const linkedModule = project.listLinkedModules().find(({ packageName }) => packageName === 'widget-alarm');
 
   expect(linkedModule.projects[0].modules[0].classifier).toBe('app.ashwat.widgetalarm.WidgetAlarmModule');
+});
+
+test('autolinking skips the iOS widget libraries', () => {
+  const packageNames = project.listLinkedModules().map(({ packageName }) => packageName);
+
+  expect(packageNames.filter((name) => ['expo-widgets', '@expo/ui'].includes(name))).toEqual([]);
 });
 
 test('the widget alarm is re-armed after a reboot, an app update and a clock change', async () => {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createStoredTexts, DEFAULT_NOW, type StorageSeed } from './stored-records';
 
 export type PreviewOptions = StorageSeed &
-  Partial<Record<'now' | 'location' | 'alerts' | 'heading' | 'storage', string>>;
+  Partial<Record<'now' | 'location' | 'alerts' | 'heading' | 'widgets' | 'storage', string>>;
 
 /**
  * Opens the preview at the link `path`. `settings` and `records` seed an empty storage, as in

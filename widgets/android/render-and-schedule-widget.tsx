@@ -10,11 +10,11 @@ import { getWidgetPalettes, type WidgetPalette } from '@/widgets/widget-palettes
 
 import { NextPrayerWidget } from './next-prayer-widget';
 import { PrayerDayWidget } from './prayer-day-widget';
-import { Frame, Text } from './widget-parts';
+import { Frame, PrayerIcon, Text } from './widget-parts';
 
 /** The smallest size in dp at which each layout fits unscaled. A line of Rubik is 1.6 times its font size. */
 const DESIGN_SIZES = {
-  compact: { width: 150, height: 135 },
+  compact: { width: 155, height: 135 },
   strip: { width: 300, height: 145 },
   table: { width: 280, height: 250 },
 };
@@ -48,6 +48,7 @@ export function renderAndScheduleWidget(
           accessibilityLabel={accessibilityLabel}
           style={{ alignItems: 'center', justifyContent: 'center' }}
         >
+          <PrayerIcon widgetStyle={widgetStyle} name="isha" size={26} color="gold" />
           <Text widgetStyle={widgetStyle} text={t(`widgets.messages.${entry.kind}`)} size={15} maxLines={3} />
         </Frame>
       );

@@ -48,13 +48,11 @@ test("the prayer after Friday's Fajr is Jumu‘ah, not sunrise", () => {
 });
 
 test("after Isha the table is tomorrow's", () => {
-  expect(getEntryAt('2027-01-15T23:00+03:00').day.dateText).toBe('Saturday 8 Sha‘ban 1448');
+  expect(getEntryAt('2027-01-15T23:00+03:00').day.dateText).toBe('Saturday 8 Sha‘ban');
 });
 
 test('the date follows the Hijri adjustment', () => {
-  expect(getEntryAt('2027-01-15T12:00+03:00', { hijriOffsetDays: 1 }).day.dateText).toBe(
-    'Friday 8 Sha‘ban 1448',
-  );
+  expect(getEntryAt('2027-01-15T12:00+03:00', { hijriOffsetDays: 1 }).day.dateText).toBe('Friday 8 Sha‘ban');
 });
 
 test("in Oslo at 00:05 on 22 June the next prayer is the 21st's Isha", () => {
