@@ -12,6 +12,13 @@ describe('check 11: with the notification permission denied', () => {
     ).toHaveLength(5);
   });
 
+  test('the alert controls in Settings are disabled too', async () => {
+    await renderApp({ path: '/settings', alerts: 'denied' });
+
+    expect(screen.getAllByRole('switch', { name: /^(Adhan|Adhkar)/, disabled: true })).toHaveLength(2);
+    expect(screen.getByRole('radio', { name: '10 minutes' })).toBeDisabled();
+  });
+
   test('a link opens the system settings', async () => {
     const { services } = await renderApp({ path: '/prayer-times', alerts: 'denied' });
 
@@ -27,6 +34,23 @@ test('the first toggle asks for the permission, and all five then show as on', a
   await pressByRole('switch', 'Fajr adhan alert');
 
   expect(screen.getAllByRole('switch', { name: /adhan alert/, checked: true })).toHaveLength(5);
+});
+
+test('a reminder chosen in Settings is scheduled', async () => {
+  const { services } = await renderApp({ path: '/settings', alerts: 'granted' });
+
+  await pressByRole('radio', '10 minutes');
+
+  expect(services.alertScheduler.scheduledAlerts[0].title).toBe('Maghrib is in 10 minutes');
+});
+
+test('the offer on Home stays dismissed after a restart', async () => {
+  const { restart } = await renderApp({ path: '/home' });
+
+  await pressButton('Not now');
+  await restart();
+
+  expect(screen.queryByText('Get an alert at every adhan')).toBeNull();
 });
 
 test('the status screen names the next alert and the last scheduled adhan', async () => {
