@@ -67,7 +67,7 @@ export const alerts = {
       },
     },
     chooseCity: 'Pick a city',
-    appSettings: 'Open the app’s settings',
+    appSettings: 'Phone settings for Ashwat',
     permission: 'Notification permission',
     permissions: { granted: 'Allowed', denied: 'Not allowed', undetermined: 'Not asked yet' },
     nextAlert: 'Next alert',
@@ -81,7 +81,7 @@ export const alerts = {
     tips: {
       androidBattery: {
         title: 'Lift battery restrictions',
-        text: 'In the app’s settings, open Battery and choose Unrestricted. If your phone has Autostart or Sleeping apps, let Ashwat start by itself and keep it off that list.',
+        text: 'In your phone’s settings for Ashwat, open Battery and choose Unrestricted. If your phone has Autostart or Sleeping apps, let Ashwat start by itself and keep it off that list.',
       },
       androidForceStop: {
         title: 'Do not force stop the app',
@@ -89,7 +89,7 @@ export const alerts = {
       },
       iosFocus: {
         title: 'Let alerts through Focus',
-        text: 'In the app’s settings, open Notifications, keep Time Sensitive Notifications on and choose Immediate Delivery.',
+        text: 'In your phone’s settings for Ashwat, open Notifications, keep Time Sensitive Notifications on and choose Immediate Delivery.',
       },
       iosBattery: {
         title: 'Keep Background App Refresh on',

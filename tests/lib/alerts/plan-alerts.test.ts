@@ -1,54 +1,28 @@
 import fc from 'fast-check';
 
 import { getAdhkarItems } from '@/lib/adhkar/adhkar-items';
-import { planAlerts } from '@/lib/alerts/plan-alerts';
-import { calculatePrayerDay } from '@/lib/prayer-times/calculate-prayer-day';
 import { PRAYER_NAMES } from '@/lib/prayer-times/prayer-day';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/time/units';
-
-function createLocation(name, lat, lng, tz) {
-  return { name, tz, getPrayerDay: (date) => calculatePrayerDay({ date, lat, lng, tz }) };
-}
-
-const MAKKAH = createLocation('Makkah', 21.426666, 39.831666, 'Asia/Riyadh');
-const LONDON = createLocation('London', 51.5074, -0.1278, 'Europe/London');
-const OSLO = createLocation('Oslo', 59.9139, 10.7522, 'Europe/Oslo');
-const TROMSO = createLocation('Tromsø', 69.6492, 18.9553, 'Europe/Oslo');
-const APIA = createLocation('Apia', -13.83, -171.77, 'Pacific/Apia');
-
-const NOW_MS = Date.parse('2027-01-15T16:00+03:00');
-const MAGHRIB_MS = Date.parse('2027-01-15T18:00+03:00');
-const MAGHRIB_ID = 'adhan-2027-01-15-maghrib';
-const ALL_ADHANS = { fajr: true, dhuhr: true, asr: true, maghrib: true, isha: true };
-const NO_ADHANS = { fajr: false, dhuhr: false, asr: false, maghrib: false, isha: false };
-const ALL_REMINDERS = { preReminderMin: 10, adhkarReminders: true };
-
-function createPlan({ preferences = {}, ...overrides } = {}) {
-  return planAlerts({
-    nowMs: NOW_MS,
-    location: MAKKAH,
-    flightLandingAtMs: null,
-    testAlertAtMs: null,
-    existingAlerts: [],
-    pendingAlertLimit: 500,
-    ...overrides,
-    preferences: {
-      isAdhanEnabledByPrayer: ALL_ADHANS,
-      preReminderMin: 0,
-      adhkarReminders: false,
-      language: 'en',
-      uses24HourClock: false,
-      ...preferences,
-    },
-  });
-}
-
-const filterByChannel = (alerts, channel) => alerts.filter((alert) => alert.channel === channel);
-const findById = (alerts, id) => alerts.find((alert) => alert.id === id);
+import {
+  ALL_ADHANS,
+  ALL_REMINDERS,
+  APIA,
+  createAlertPlan,
+  filterByChannel,
+  findById,
+  LONDON,
+  MAGHRIB_ID,
+  MAGHRIB_MS,
+  MAKKAH,
+  NO_ADHANS,
+  NOW_MS,
+  OSLO,
+  TROMSO,
+} from '@/tests/support/create-alert-plan';
 
 describe('adhan alerts', () => {
   test('at 16:00 the first alert is Maghrib, and nothing earlier is replayed', () => {
-    expect(createPlan({ preferences: { adhkarReminders: false } })[0]).toEqual({
+    expect(createAlertPlan({ preferences: { adhkarReminders: false } })[0]).toEqual({
       id: MAGHRIB_ID,
       fireAtMs: MAGHRIB_MS,
       channel: 'adhan',
@@ -59,35 +33,35 @@ describe('adhan alerts', () => {
   });
 
   test('they run to the end of the seventh day', () => {
-    expect(filterByChannel(createPlan(), 'adhan').at(-1).id).toBe('adhan-2027-01-22-isha');
+    expect(filterByChannel(createAlertPlan(), 'adhan').at(-1).id).toBe('adhan-2027-01-22-isha');
   });
 
   test('a prayer that is switched off has neither an adhan nor a reminder', () => {
     const isAdhanEnabledByPrayer = { ...ALL_ADHANS, fajr: false };
 
-    const plan = createPlan({ preferences: { isAdhanEnabledByPrayer, preReminderMin: 5 } });
+    const plan = createAlertPlan({ preferences: { isAdhanEnabledByPrayer, preReminderMin: 5 } });
 
     expect(plan.filter(({ id }) => id.includes('fajr'))).toEqual([]);
   });
 
   test("Friday's Dhuhr is announced as Jumu'ah", () => {
-    const plan = createPlan({ preferences: { language: 'ar' } });
+    const plan = createAlertPlan({ preferences: { language: 'ar' } });
 
     expect(findById(plan, 'adhan-2027-01-22-dhuhr').title).toBe('حان وقت صلاة الجمعة');
   });
 
   test('the time in the text follows a 24-hour device', () => {
-    expect(createPlan({ preferences: { uses24HourClock: true } })[0].body).toBe('18:00 · Makkah');
+    expect(createAlertPlan({ preferences: { uses24HourClock: true } })[0].body).toBe('18:00 · Makkah');
   });
 
   test('an estimated time says so', () => {
-    const plan = createPlan({ location: TROMSO, nowMs: Date.parse('2027-06-21T12:00Z') });
+    const plan = createAlertPlan({ location: TROMSO, nowMs: Date.parse('2027-06-21T12:00Z') });
 
     expect(findById(plan, 'adhan-2027-06-22-fajr').body).toContain('(estimated)');
   });
 
   test("London's Dhuhr keeps its instant when DST starts, and its text moves by an hour", () => {
-    const plan = createPlan({ location: LONDON, nowMs: Date.parse('2027-03-27T08:00Z') });
+    const plan = createAlertPlan({ location: LONDON, nowMs: Date.parse('2027-03-27T08:00Z') });
 
     const dhuhr = findById(plan, 'adhan-2027-03-28-dhuhr');
     expect(dhuhr.fireAtMs).toBe(Date.parse('2027-03-28T12:06Z'));
@@ -95,7 +69,7 @@ describe('adhan alerts', () => {
   });
 
   test("Oslo's Isha after midnight is planned from the day before", () => {
-    const plan = createPlan({ location: OSLO, nowMs: Date.parse('2027-06-22T00:05+02:00') });
+    const plan = createAlertPlan({ location: OSLO, nowMs: Date.parse('2027-06-22T00:05+02:00') });
 
     expect(plan[0].id).toBe('adhan-2027-06-21-isha');
   });
@@ -107,7 +81,7 @@ describe('reminders', () => {
     [10, 'أذان المغرب بعد 10 دقائق'],
     [15, 'أذان المغرب بعد 15 دقيقة'],
   ])('a reminder %i minutes before has its own Arabic wording', (preReminderMin, expectedTitle) => {
-    expect(createPlan({ preferences: { preReminderMin, language: 'ar' } })[0]).toMatchObject({
+    expect(createAlertPlan({ preferences: { preReminderMin, language: 'ar' } })[0]).toMatchObject({
       fireAtMs: MAGHRIB_MS - preReminderMin * MS_PER_MINUTE,
       title: expectedTitle,
     });
@@ -117,7 +91,7 @@ describe('reminders', () => {
     ['morning', 'fajr'],
     ['evening', 'asr'],
   ])('the %s adhkar reminder comes 30 minutes after %s', (window, prayerName) => {
-    const plan = createPlan({ preferences: { adhkarReminders: true } });
+    const plan = createAlertPlan({ preferences: { adhkarReminders: true } });
 
     expect(findById(plan, `adhkar-2027-01-16-${window}`)).toMatchObject({
       fireAtMs: Date.parse(MAKKAH.getPrayerDay('2027-01-16')[prayerName]) + 30 * MS_PER_MINUTE,
@@ -129,7 +103,7 @@ describe('reminders', () => {
     ['ar', 'textAr'],
     ['en', 'meaning'],
   ])('in %s, each evening reminder carries a different evening dhikr', (language, field) => {
-    const plan = createPlan({ preferences: { adhkarReminders: true, language } });
+    const plan = createAlertPlan({ preferences: { adhkarReminders: true, language } });
 
     const bodies = plan.filter(({ id }) => id.endsWith('evening')).map(({ body }) => body);
     expect(getAdhkarItems('evening').map((item) => item[field])).toEqual(expect.arrayContaining(bodies));
@@ -137,19 +111,19 @@ describe('reminders', () => {
   });
 
   test('the last alert asks the user to open the app', () => {
-    expect(createPlan({ preferences: ALL_REMINDERS, pendingAlertLimit: 64 }).at(-1).title).toBe(
+    expect(createAlertPlan({ preferences: ALL_REMINDERS, pendingAlertLimit: 64 }).at(-1).title).toBe(
       'Open Ashwat to keep your alerts',
     );
   });
 
   test('with everything switched off there is no alert at all', () => {
-    expect(createPlan({ preferences: { isAdhanEnabledByPrayer: NO_ADHANS } })).toEqual([]);
+    expect(createAlertPlan({ preferences: { isAdhanEnabledByPrayer: NO_ADHANS } })).toEqual([]);
   });
 });
 
 describe('the pending limit', () => {
-  const fullPlan = createPlan({ preferences: ALL_REMINDERS });
-  const limitedPlan = createPlan({ preferences: ALL_REMINDERS, pendingAlertLimit: 64 });
+  const fullPlan = createAlertPlan({ preferences: ALL_REMINDERS });
+  const limitedPlan = createAlertPlan({ preferences: ALL_REMINDERS, pendingAlertLimit: 64 });
   const isReminder = ({ channel }) => channel === 'prePrayer' || channel === 'adhkar';
 
   test('Android gets every reminder of every day', () => {
@@ -177,7 +151,7 @@ describe('the pending limit', () => {
           .map((instantMs) => location.getPrayerDay(new Date(instantMs).toISOString().slice(0, 10)))
           .flatMap((prayerDay) => PRAYER_NAMES.map((name) => Date.parse(prayerDay[name])));
 
-        const plan = createPlan({
+        const plan = createAlertPlan({
           location,
           nowMs,
           preferences: ALL_REMINDERS,
@@ -197,7 +171,7 @@ describe('the pending limit', () => {
 
 describe('a time that shifts around the present instant', () => {
   function planMaghribMinute({ existingMinute, nowMinute }) {
-    const plan = createPlan({
+    const plan = createAlertPlan({
       nowMs: MAGHRIB_MS + nowMinute * MS_PER_MINUTE,
       existingAlerts: [{ id: MAGHRIB_ID, fireAtMs: MAGHRIB_MS + existingMinute * MS_PER_MINUTE }],
     });
@@ -227,13 +201,13 @@ describe('the flight reminder', () => {
     [90, [30]],
     [60, []],
   ])('%i minutes before landing, with no location, alerts come after %j minutes', (minuteCount, expected) => {
-    const plan = createPlan({ location: null, flightLandingAtMs: NOW_MS + minuteCount * MS_PER_MINUTE });
+    const plan = createAlertPlan({ location: null, flightLandingAtMs: NOW_MS + minuteCount * MS_PER_MINUTE });
 
     expect(plan.map(({ fireAtMs }) => (fireAtMs - NOW_MS) / MS_PER_MINUTE)).toEqual(expected);
   });
 
   test('its alerts give the two pieces of advice in order and open the Miqat screen', () => {
-    const plan = createPlan({ location: null, flightLandingAtMs: NOW_MS + 5 * MS_PER_HOUR });
+    const plan = createAlertPlan({ location: null, flightLandingAtMs: NOW_MS + 5 * MS_PER_HOUR });
 
     expect(plan).toMatchObject([
       { title: 'Change into your Ihram clothes', linkPath: '/miqat' },
