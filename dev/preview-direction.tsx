@@ -5,12 +5,12 @@ import { getTextDirection } from '@/lib/text/language';
 import type { AppStore } from '@/store/create-app-store';
 import { selectSettings } from '@/store/settings/settings-slice';
 
-// A phone swaps the `left` and `right` text alignments in a right-to-left layout, and draws no focus outline
-// inside a field. These rules make the browser agree.
+// A phone swaps the `left` and `right` text alignments in a right-to-left layout, and neither outlines a focused
+// field nor clips its glyphs to the line box. These rules make the browser agree.
 const PHONE_PARITY_CSS = `
   [dir='rtl'] [style*='text-align: left']:not(input, textarea) { text-align: right !important; }
   [dir='rtl'] [style*='text-align: right']:not(input, textarea) { text-align: left !important; }
-  input, textarea { outline: none; }
+  input, textarea { outline: none; line-height: 1.6 !important; }
 `;
 
 /** react-native-web takes its layout direction from the `dir` attribute, not from the `direction` style. */

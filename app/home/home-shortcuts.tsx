@@ -7,6 +7,7 @@ import { PressableCard } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 
 const SHORTCUTS = [
   { route: 'Qibla', icon: 'compass-outline', labelKey: 'home.shortcuts.qibla' },
@@ -17,6 +18,7 @@ const SHORTCUTS = [
 export function HomeShortcuts(): ReactElement {
   const t = useTranslator();
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <View style={styles.row}>
@@ -25,7 +27,7 @@ export function HomeShortcuts(): ReactElement {
           key={route}
           aria-label={t(labelKey)}
           onPress={() => navigation.navigate(route)}
-          style={styles.card}
+          style={[styles.card, !isNarrowLayout && styles.equalWidth]}
         >
           <IconBadge icon={icon} />
           <AppText variant="caption" weight="medium" align="center">
@@ -39,7 +41,7 @@ export function HomeShortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // Equal thirds while the labels fit; a longer label widens its card instead of breaking.
+  // In a narrow layout a long label widens its card instead of breaking.
   card: {
     flexGrow: 1,
     minWidth: '26%',
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingTop: SPACING.md,
   },
+  equalWidth: { flexBasis: 0, paddingHorizontal: SPACING.xs },
 });

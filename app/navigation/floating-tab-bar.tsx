@@ -1,5 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +22,8 @@ const TABS = {
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useTranslator();
-  const { colors, scheme } = useTheme();
+  const { background, colors, scheme } = useTheme();
+  const bottomColor = background.colors.at(-1);
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
@@ -29,6 +31,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
+      <LinearGradient
+        colors={[`${bottomColor}00`, `${bottomColor}FF`]}
+        locations={[0, 0.8]}
+        style={styles.fade}
+      />
       <View style={styles.shadow}>
         <BlurView tint={scheme} intensity={40} style={styles.blur} />
         <View
@@ -70,6 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  // Fades the content that scrolls under the bar into the background.
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   shadow: { borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
   blur: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.hero + SPACING.xs, overflow: 'hidden' },
   bar: { flexDirection: 'row', padding: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.pill },
