@@ -40,6 +40,6 @@ export function AdhkarCard({ item, onLayout, children }: AdhkarCardProps): React
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  source: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  source: { flexGrow: 1, flexBasis: 180 },
 });

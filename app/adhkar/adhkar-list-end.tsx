@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import type { AdhkarSession } from '@/lib/adhkar/adhkar-progress';
@@ -17,12 +18,16 @@ export function AdhkarListEnd({ session, onContinue }: AdhkarListEndProps): Reac
 
   if (unfinishedCount === 0) {
     return (
-      <Card>
-        <EmptyState
-          icon="check-decagram"
-          title={t('adhkar.finished.title')}
-          message={t(`adhkar.finished.${session.window}`)}
-        />
+      <Card style={styles.finished}>
+        <IconBadge icon="check-decagram" size={56} />
+        <View>
+          <AppText role="heading" variant="title" align="center" maxScale={1.15}>
+            {t('adhkar.finished.title')}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {t(`adhkar.finished.${session.window}`)}
+          </AppText>
+        </View>
       </Card>
     );
   }
@@ -36,3 +41,7 @@ export function AdhkarListEnd({ session, onContinue }: AdhkarListEndProps): Reac
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  finished: { alignItems: 'center' },
+});

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { type Segment, SegmentedControl } from '@/components/ui/segmented-control';
+import { ThemeOverride } from '@/components/ui/theme-override';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useDirection, useTheme, useTranslator } from '@/hooks/use-appearance';
+import { DARK_THEME } from '@/constants/theme';
+import { useDirection, useTranslator } from '@/hooks/use-appearance';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { ADHKAR_WINDOWS, type AdhkarWindow } from '@/lib/adhkar/adhkar-window';
 import type { AdhkarPeriod } from '@/lib/adhkar/find-adhkar-period';
@@ -13,15 +15,18 @@ import type { AdhkarPeriod } from '@/lib/adhkar/find-adhkar-period';
 import { AdhkarProgressRow } from './adhkar-progress-row';
 import { WINDOW_ROUTES } from './window-routes';
 
+/** Keeps the dark theme's gold in both themes: the light theme's is lost on the selected segment. */
 function NowBadge(): ReactElement {
   const t = useTranslator();
 
   return (
-    <View style={[styles.badge, { backgroundColor: useTheme().colors.gold }]}>
-      <AppText variant="caption" weight="bold" color="onGold" maxScale={1.15}>
-        {t('adhkar.now')}
-      </AppText>
-    </View>
+    <ThemeOverride theme={DARK_THEME}>
+      <View style={styles.badge}>
+        <AppText variant="caption" weight="bold" color="onGold" maxScale={1.15}>
+          {t('adhkar.now')}
+        </AppText>
+      </View>
+    </ThemeOverride>
   );
 }
 
@@ -78,5 +83,9 @@ export function AdhkarTabBar({ state, navigation, period }: AdhkarTabBarProps): 
 
 const styles = StyleSheet.create({
   bar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  badge: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.pill },
+  badge: {
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: DARK_THEME.colors.gold,
+  },
 });

@@ -5,6 +5,7 @@ import { PressableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { SPACING } from '@/constants/layout';
 import { useLanguage, useTranslator } from '@/hooks/use-appearance';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { getSpokenPhrase } from '@/lib/tasbih/tasbih-phrases';
 import { selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
@@ -16,6 +17,7 @@ import { PhraseText } from './phrase-text';
 export function PhrasePicker(): ReactElement {
   const t = useTranslator();
   const language = useLanguage();
+  const isNarrow = useIsNarrowLayout();
   const dispatch = useAppDispatch();
   const phrase = useAppSelector((state) => selectTasbihCounter(state).phrase);
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +36,7 @@ export function PhrasePicker(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.card}
       >
-        <PhraseText phrase={phrase} align="center" numberOfLines={3} maxScale={1.15} />
+        <PhraseText phrase={phrase} align="center" numberOfLines={3} maxScale={1.15} isLarge={!isNarrow} />
         <Icon name="chevron-down" color="accent" />
       </PressableCard>
       {isOpen && (
@@ -53,6 +55,8 @@ const styles = StyleSheet.create({
   // The start padding equals the chevron and the end padding, which centres the phrase.
   card: {
     minHeight: 64,
+    flexShrink: 1,
+    overflow: 'hidden',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { RADIUS, SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
@@ -37,5 +36,5 @@ export function TargetPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', paddingHorizontal: SPACING.xl, borderRadius: RADIUS.pill },
+  button: { flex: 1 },
 });

@@ -25,6 +25,8 @@ export function TargetSheet({ target, onChoose, onClose }: TargetSheetProps): Re
   }
 
   function handleSubmit(): void {
+    if (text.trim() === '') return onClose();
+
     const customTarget = parseInteger(text, TARGET_RANGE);
     if (customTarget === null) setHasError(true);
     else onChoose(customTarget);

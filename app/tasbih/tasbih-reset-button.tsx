@@ -23,6 +23,7 @@ export function TasbihResetButton(): ReactElement {
       <Button
         label={t('common.reset')}
         variant="secondary"
+        icon="restart"
         isCompact
         disabled={count === 0}
         onPress={() => setIsConfirming(true)}

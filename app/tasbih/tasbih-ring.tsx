@@ -12,6 +12,7 @@ import { selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
 
 import { ProgressRing } from './progress-ring';
 
+const MIN_DIAMETER = 96;
 const MAX_DIAMETER = 320;
 
 /** Up to three digits share one size, so that the number does not shrink at 100. */
@@ -64,7 +65,13 @@ export function TasbihRing({ onCount }: { onCount(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.xs },
+  area: {
+    flex: 1,
+    minHeight: MIN_DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: SPACING.xs,
+  },
   ring: { alignItems: 'center', justifyContent: 'center' },
   target: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -36,22 +36,19 @@ export function TasbihScreen(): ReactElement {
     if (target !== null) setToastTarget(target);
   }
 
-  const actions = (
-    <>
-      <IconButton
-        icon="history"
-        label={t('tasbih.history.title')}
-        onPress={() => navigation.navigate('TasbihHistory')}
-      />
-      <TasbihResetButton />
-    </>
+  const historyButton = (
+    <IconButton
+      icon="history"
+      label={t('tasbih.history.title')}
+      onPress={() => navigation.navigate('TasbihHistory')}
+    />
   );
 
   return (
     // Not scrollable: a scroll view would cancel a tap whose finger slips, and the count would be lost.
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('tasbih.title')} actions={actions} />}
+      header={<ScreenHeader title={t('tasbih.title')} actions={historyButton} />}
       footer={<TasbihControls onCount={handleCount} />}
       toast={
         toastTarget !== null && (
@@ -64,7 +61,10 @@ export function TasbihScreen(): ReactElement {
     >
       <View style={styles.content}>
         <PhrasePicker />
-        <TargetPicker />
+        <View style={styles.options}>
+          <TargetPicker />
+          <TasbihResetButton />
+        </View>
         <TasbihRing onCount={handleCount} />
       </View>
     </Screen>
@@ -73,4 +73,5 @@ export function TasbihScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  options: { flexDirection: 'row', gap: SPACING.sm },
 });

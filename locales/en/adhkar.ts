@@ -15,11 +15,11 @@ export const adhkar = {
   finishedItem: 'Dhikr {{position}} done, {{fraction}}',
   undoItem: 'Undo a count of dhikr {{position}}',
   finished: {
-    title: 'May Allah accept it from you',
+    title: 'May Allah accept it',
     morning: 'You have completed the morning adhkar.',
     evening: 'You have completed the evening adhkar.',
   },
   remaining_one: '1 dhikr to go',
   remaining_other: '{{count}} adhkar to go',
-  continue: 'Go to the next one',
+  continue: 'Continue',
 } as const;

@@ -4,7 +4,7 @@ import { createTasbihRecords } from '@/tests/support/create-tasbih-records';
 import { test } from './fixtures';
 
 const CUSTOM_PHRASE =
-  'رب اغفر لي ولوالدي وارحمهما كما ربياني صغيرا، واغفر للمؤمنين والمؤمنات يوم يقوم الحساب';
+  'اللهم اشف مرضانا، وارحم موتانا، وبارك لنا في أعمارنا وأرزاقنا وذرياتنا، واجمعنا على خير';
 
 test('tasbih and its sheets', async ({ open, capture, page, t }) => {
   const press = (name: string): Promise<void> => page.getByRole('button', { name }).last().click();

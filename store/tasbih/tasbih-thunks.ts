@@ -30,6 +30,7 @@ export function countTasbih(): AppThunk<{ reachedTarget: number | null }> {
     const isTargetCount = updatedSession.count === updatedSession.target;
     dispatch(tasbihSessionChanged(updatedSession));
     dispatch(triggerHaptic(isTargetCount ? 'success' : 'count'));
+    services.screenReader.announce(String(updatedSession.count));
     return { reachedTarget: isTargetCount ? updatedSession.target : null };
   };
 }

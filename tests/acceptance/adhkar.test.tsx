@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { settingsChanged } from '@/store/settings/settings-slice';
+
+import { createAdhkarRecords } from '../support/create-adhkar-records';
+import { advanceTime, renderApp } from '../support/render-app';
+
+// Queries by role are slow on a list of this size, so most controls are found by label.
+function pressControl(label) {
+  fireEvent.press(screen.getByLabelText(label));
+}
+
+test('check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and highlights it', async () => {
+  await renderApp({ path: '/adhkar', now: '2027-01-15T06:11+03:00' });
+
+  expect(screen.getByRole('tab', { name: 'Morning, now' })).toBeSelected();
+  expect(screen.getByLabelText('Evening')).not.toBeSelected();
+});
+
+test('outside the windows no tab is highlighted, and the adhkar can be counted', async () => {
+  await renderApp({ path: '/adhkar', now: '2027-01-15T23:00+03:00' });
+
+  pressControl('Count dhikr 2, 0 of 3');
+
+  expect(screen.queryByText('Now')).toBeNull();
+  expect(screen.getByLabelText('Count dhikr 2, 1 of 3')).toBeOnTheScreen();
+});
+
+test('resumed days later, the screen is on the current window with no old progress', async () => {
+  const { services } = await renderApp({ path: '/adhkar', records: createAdhkarRecords('morning', 5) });
+
+  act(() => services.appState.setInForeground(false));
+  services.clock.setTime('2027-01-18T06:30+03:00');
+  act(() => services.appState.setInForeground(true));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Morning, now')).toBeSelected();
+  expect(screen.getByText('0 of 25 done')).toBeOnTheScreen();
+});
+
+test('a window that opens during reading is highlighted without switching tabs', async () => {
+  await renderApp({ path: '/adhkar', now: '2027-01-15T15:37+03:00' });
+
+  await advanceTime(2 * 60_000);
+
+  expect(screen.getByLabelText('Evening, now')).not.toBeSelected();
+});
+
+test('switching to Arabic, which reverses the pages, keeps the selected tab', async () => {
+  const { store } = await renderApp({ path: '/adhkar' });
+  pressControl('Morning');
+
+  act(() => store.dispatch(settingsChanged({ lang: 'ar' })));
+  await advanceTime();
+
+  expect(screen.getByLabelText('الصباح')).toBeSelected();
+});
+
+test('a tap re-renders no other card', async () => {
+  await renderApp({ path: '/adhkar' });
+  const otherCounterProps = screen.getByLabelText('Count dhikr 2, 0 of 3').props;
+
+  pressControl('Count dhikr 1, 0 of 1');
+
+  expect(screen.getByText('1 of 23 done')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Count dhikr 2, 0 of 3').props).toBe(otherCounterProps);
+});
+
+test('undo after the last repetition reopens the item and cancels the advance', async () => {
+  await renderApp({ path: '/adhkar' });
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  pressControl('Count dhikr 1, 0 of 1');
+  pressControl('Undo a count of dhikr 1');
+  await advanceTime(1000);
+
+  expect(screen.getByText('0 of 23 done')).toBeOnTheScreen();
+  expect(scrollTo).not.toHaveBeenCalled();
+});
