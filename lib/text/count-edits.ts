@@ -5,6 +5,13 @@
 export function countEdits(source: string, target: string, maxEditCount: number): number {
   if (Math.abs(source.length - target.length) > maxEditCount) return Infinity;
 
+  // Each character that `target` lacks costs an edit. This rejects most pairs before any recursion.
+  let missingCount = 0;
+  for (let index = 0; index < source.length; index += 1) {
+    if (!target.includes(source.charAt(index))) missingCount += 1;
+    if (missingCount > maxEditCount) return Infinity;
+  }
+
   let index = 0;
   while (index < source.length && source[index] === target[index]) index += 1;
   if (index === source.length && index === target.length) return 0;

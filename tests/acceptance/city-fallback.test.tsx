@@ -73,3 +73,20 @@ test('pull to refresh on Home takes a new fix', async () => {
 
   expect(getLocationChip('Madinah')).toBeOnTheScreen();
 });
+
+test('switching from Riyadh to GPS in Makkah moves Maghrib on Home to 6:00', async () => {
+  await renderApp({ path: '/cities', settings: RIYADH_SETTINGS, location: KAABA_PARAMETER });
+
+  await pressButton(/^Use my location/);
+
+  expect(screen.getByTestId('prayer-time-maghrib')).toHaveTextContent(/6:00/);
+});
+
+test('a device in Jakarta shows the day in Makkah, and says how the clocks differ', async () => {
+  const timeSettings = { timeZone: 'Asia/Jakarta', uses24HourClock: true };
+
+  await renderApp({ now: '2027-01-15T18:00:00Z', timeSettings });
+
+  expect(screen.getByText('Friday 15 January 2027')).toBeOnTheScreen();
+  expect(screen.getByText(/4 hours behind your phone’s clock/)).toBeOnTheScreen();
+});

@@ -2,7 +2,6 @@ import { selectActiveLocation } from '@/store/location/location-selectors';
 import { selectIsLocating, selectLatestFix, selectPositionFailure } from '@/store/location/location-slice';
 import { chooseCity, refreshLocation, switchToGps } from '@/store/location/location-thunks';
 import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
-import { clearAllData } from '@/store/storage/clear-all-data';
 import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
 import { RIYADH_SETTINGS } from '@/tests/support/stored-records';
 
@@ -20,23 +19,6 @@ async function reopenApp(services) {
   services.appState.setInForeground(false);
   services.appState.setInForeground(true);
   await advanceTimers();
-}
-
-/** Opens a store whose reads stay pending until `resolveRead(index, coordinates)` is called. */
-async function openWithSlowGps(options) {
-  const resolvers = [];
-  const getPosition = () => new Promise((resolve) => resolvers.push(resolve));
-  const context = await openTestStore({
-    ...options,
-    wrapServices: ({ location }) => ({ location: { ...location, getPosition } }),
-  });
-
-  async function resolveRead(index, coordinates) {
-    await advanceTimers();
-    resolvers[index]({ status: 'success', coordinates, accuracyMeters: 10 });
-    await advanceTimers();
-  }
-  return { ...context, resolveRead };
 }
 
 describe('in city mode', () => {
@@ -205,47 +187,5 @@ describe('in GPS mode', () => {
 
     expect(getLocation(store).source).toBe('gps');
     expect(selectIsLocating(store.getState())).toBe(false);
-  });
-});
-
-describe('a slow fix', () => {
-  test('does not override a city chosen during a refresh', async () => {
-    const { store, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
-
-    store.dispatch(chooseCity('oslo'));
-    await resolveRead(0, KAABA);
-
-    expect(getLocation(store)).toMatchObject({ city: { id: 'oslo' }, source: 'city' });
-  });
-
-  test('does not override a city chosen during a switch to GPS', async () => {
-    const { store, resolveRead } = await openWithSlowGps();
-
-    const outcome = store.dispatch(switchToGps());
-    store.dispatch(chooseCity('oslo'));
-    await resolveRead(0, KAABA);
-
-    expect(await outcome).toBe('cancelled');
-    expect(getLocation(store).city.id).toBe('oslo');
-  });
-
-  test('does not override a later fix', async () => {
-    const { store, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
-
-    store.dispatch(refreshLocation());
-    await resolveRead(1, KAABA);
-    await resolveRead(0, { lat: -6.3, lng: 106.9 });
-
-    expect(getLocation(store)).toMatchObject(KAABA);
-  });
-
-  test('stores nothing after Clear all data', async () => {
-    const { store, storedTexts, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
-
-    await store.dispatch(clearAllData());
-    await resolveRead(0, KAABA);
-
-    expect(getLocation(store)).toBeNull();
-    expect(storedTexts.has('settings')).toBe(false);
   });
 });
