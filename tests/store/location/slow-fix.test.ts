@@ -4,7 +4,7 @@ import { clearAllData } from '@/store/storage/clear-all-data';
 import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
 
 const KAABA = { lat: 21.4225, lng: 39.8262 };
-const GPS_MODE = { locationMode: 'gps' };
+const FIX_IN_JAKARTA = { locationMode: 'gps', cityId: 'jakarta', lat: -6.3, lng: 106.9, tz: 'Asia/Jakarta' };
 
 /** Opens a store whose reads stay pending until `resolveRead(index, coordinates)` is called. */
 async function openWithSlowGps(options) {
@@ -25,7 +25,7 @@ async function openWithSlowGps(options) {
 
 describe('a slow fix', () => {
   test('does not override a city chosen during a refresh', async () => {
-    const { store, resolveRead } = await openWithSlowGps({ settings: GPS_MODE });
+    const { store, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
 
     store.dispatch(chooseCity('oslo'));
     await resolveRead(0, KAABA);
@@ -45,7 +45,7 @@ describe('a slow fix', () => {
   });
 
   test('does not override a later fix', async () => {
-    const { store, resolveRead } = await openWithSlowGps({ settings: GPS_MODE });
+    const { store, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
 
     store.dispatch(refreshLocation());
     await resolveRead(1, KAABA);
@@ -55,7 +55,7 @@ describe('a slow fix', () => {
   });
 
   test('stores nothing after Clear all data', async () => {
-    const { store, storedTexts, resolveRead } = await openWithSlowGps({ settings: GPS_MODE });
+    const { store, storedTexts, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
 
     await store.dispatch(clearAllData());
     await resolveRead(0, KAABA);
@@ -65,7 +65,7 @@ describe('a slow fix', () => {
   });
 
   test('stores nothing while Clear all data is removing the keys', async () => {
-    const { store, services, storedTexts, resolveRead } = await openWithSlowGps({ settings: GPS_MODE });
+    const { store, services, storedTexts, resolveRead } = await openWithSlowGps({ settings: FIX_IN_JAKARTA });
     const { multiRemove } = services.storage;
     services.storage.multiRemove = async (keys) => {
       await multiRemove(keys);
