@@ -8,8 +8,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import type { LabeledAction } from '@/components/ui/labeled-action';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useTheme, useTranslator } from '@/hooks/use-appearance';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useLanguage, useTheme, useTranslator } from '@/hooks/use-appearance';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
+import { useAppDispatch, useSetting } from '@/hooks/use-store';
+import { filterByAudience } from '@/lib/content/audience';
 import { getSupplication } from '@/lib/content/umrah-content';
 import { listStepsAfterRounds } from '@/lib/umrah/round-guidance';
 import { type CounterId, getCounterStage } from '@/lib/umrah/stage';
@@ -41,11 +43,25 @@ function useNextAction(counterId: CounterId): LabeledAction {
   }
 }
 
+/** Names every step in one paragraph, for a layout in which only the first one fits above the button. */
+function StepOverview({ counterId }: { counterId: CounterId }): ReactElement {
+  const t = useTranslator();
+  const language = useLanguage();
+  const steps = filterByAudience(listStepsAfterRounds(counterId), useSetting('pilgrim'));
+
+  return (
+    <AppText weight="medium" align="center">
+      {steps.map(({ title }) => title[language]).join(t('counter.completion.stepSeparator'))}
+    </AppText>
+  );
+}
+
 /** Part of the screen rather than a modal, so that the count stays visible and Undo stays reachable. */
 export function CompletionSheet({ counterId }: { counterId: CounterId }): ReactElement {
   const t = useTranslator();
   const { colors } = useTheme();
   const nextAction = useNextAction(counterId);
+  const isNarrow = useIsNarrowLayout();
   const stage = getCounterStage(counterId);
 
   return (
@@ -57,6 +73,7 @@ export function CompletionSheet({ counterId }: { counterId: CounterId }): ReactE
         <AppText role="heading" variant="title" color="accent" align="center" maxScale={1}>
           {t('counter.completion.title', { stage: t(`umrah.stages.${stage}`) })}
         </AppText>
+        {isNarrow && stage === 'tawaf' && <StepOverview counterId={counterId} />}
         <RapidCountNotice counterId={counterId} hasActions={false} />
         <GuidanceList items={listStepsAfterRounds(counterId)} />
         {stage === 'tawaf' && <SupplicationCard supplication={getSupplication('maqam-ibrahim')} isCompact />}
@@ -68,6 +85,6 @@ export function CompletionSheet({ counterId }: { counterId: CounterId }): ReactE
 
 const styles = StyleSheet.create({
   sheet: { flex: 1, borderWidth: 1, borderRadius: RADIUS.hero, overflow: 'hidden' },
-  content: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   action: { margin: SPACING.md },
 });

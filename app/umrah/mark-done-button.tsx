@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { formatStageList } from '@/lib/umrah/format-session';
 import { isCountedStage, type Stage } from '@/lib/umrah/stage';
 import { listUnfinishedStagesBefore } from '@/lib/umrah/stage-progress';
 import { countCompletedRounds } from '@/lib/umrah/umrah-session';
 import { completeStage } from '@/store/umrah/session-thunks';
 import { selectActiveSession } from '@/store/umrah/umrah-selectors';
 
+import { SkippedStagesDialog } from './skipped-stages-dialog';
 import { StartUmrahSheet } from './start-umrah-sheet';
 
 /** Asks first when no session is active, when the count is partial, or when Tahallul would skip a stage. */
@@ -66,15 +66,7 @@ export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {
         />
       )}
       {question === 'skipped-stages' && (
-        <ConfirmDialog
-          isDestructive
-          title={t('umrah.unfinished.title')}
-          message={t('umrah.unfinished.message', { stages: formatStageList(skippedStages, t) })}
-          confirmLabel={t('umrah.unfinished.confirm')}
-          cancelLabel={t('umrah.unfinished.cancel')}
-          onConfirm={markDone}
-          onCancel={closeQuestion}
-        />
+        <SkippedStagesDialog stages={skippedStages} onConfirm={markDone} onClose={closeQuestion} />
       )}
     </>
   );

@@ -23,7 +23,7 @@ export function SaiOrderWarning(): ReactElement | null {
       icon="alert-outline"
       title={t('umrah.orderWarning.title')}
       message={t('umrah.orderWarning.message')}
-      actions={[{ label: t('umrah.orderWarning.action'), onPress: openTawaf }]}
+      actions={[{ label: t('umrah.goToStage', { stage: t('umrah.stages.tawaf') }), onPress: openTawaf }]}
     />
   );
 }

@@ -25,7 +25,7 @@ export function StageActions({ stage }: { stage: Stage }): ReactElement {
     <Button
       variant={isDone ? 'secondary' : 'primary'}
       label={t('umrah.openCounter')}
-      onPress={() => navigation.navigate('RoundsCounter', { stage })}
+      onPress={() => navigation.navigate('RoundsCounter', { stage }, { pop: true })}
     />
   );
 

@@ -13,7 +13,9 @@ export type RoundSunnah = 'idtiba' | 'ramal' | 'harwalah';
 
 const LAST_RAMAL_ROUND = 3;
 
-const TAWAF_SUPPLICATION_IDS = ['takbir-black-stone', 'between-the-corners'];
+const FIRST_TAWAF_ROUND_SUPPLICATION_IDS = ['takbir-black-stone', 'between-the-corners'];
+// The takbir was just said with the count, so the supplication that needs reading comes first.
+const TAWAF_SUPPLICATION_IDS = ['between-the-corners', 'takbir-black-stone'];
 const SAI_OPENING_SUPPLICATION_IDS = ['approach-safa', 'begin-with-safa'];
 const SAI_SUPPLICATION_IDS = ['takbir-safa-marwah', 'dhikr-safa-marwah'];
 const AFTER_SAI_STEP_IDS = ['finish-sai', 'cut-hair-men', 'cut-hair-women'];
@@ -32,7 +34,9 @@ export function listRoundSunnahs(counterId: CounterId, round: number): RoundSunn
 }
 
 export function listRoundSupplications(counterId: CounterId, round: number): Supplication[] {
-  if (counterId !== 'sai') return TAWAF_SUPPLICATION_IDS.map(getSupplication);
+  if (counterId !== 'sai') {
+    return (round === 1 ? FIRST_TAWAF_ROUND_SUPPLICATION_IDS : TAWAF_SUPPLICATION_IDS).map(getSupplication);
+  }
   const openingIds = round === 1 ? SAI_OPENING_SUPPLICATION_IDS : [];
   return [...openingIds, ...SAI_SUPPLICATION_IDS].map(getSupplication);
 }

@@ -1,12 +1,23 @@
 import * as v from 'valibot';
 
+import { FIRST_TABLE_DATE, LAST_TABLE_DATE } from '@/lib/hijri/hijri-table';
+
 export const ROUNDS_PER_RITE = 7;
 
 export const ROUND_NUMBERS = Array.from({ length: ROUNDS_PER_RITE }, (_, index) => index + 1);
 
 const RAPID_COUNT_INTERVAL_MS = 10_000;
 
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(
+    (timestamp) =>
+      Date.parse(timestamp) >= Date.parse(FIRST_TABLE_DATE) &&
+      Date.parse(timestamp) <= Date.parse(LAST_TABLE_DATE),
+    'The timestamp must lie within the Hijri table, because a session is shown with its Hijri date.',
+  ),
+);
 
 const roundLogSchema = v.object({
   id: v.string(),

@@ -32,6 +32,7 @@ export const counter = {
     harwalah: 'الهرولة بين العلمين الأخضرين',
   },
   markedDone: 'سجّلت إتمام هذه المرحلة، وعدّ شوط جديد يعيد فتحها.',
+  showSteps: 'خطوات {{stage}} كاملة',
   forMen: 'للرجال · {{hint}}',
   increment: 'أتممت الشوط',
   reset: {
@@ -56,6 +57,7 @@ export const counter = {
   completion: {
     title: 'تم {{stage}}',
     nextStage: 'انتقل إلى {{stage}}',
+    stepSeparator: '، ثم ',
     startAnotherTawaf: 'ابدأ طوافًا جديدًا',
   },
 } as const;

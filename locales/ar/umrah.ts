@@ -17,6 +17,7 @@ export const umrah = {
   startNew: 'ابدأ عمرة جديدة',
   openCounter: 'افتح العدّاد',
   continueStage: 'تابع {{stage}}',
+  goToStage: 'انتقل إلى {{stage}}',
   nextStage: 'التالي: {{stage}}',
   links: {
     prohibitions: 'محظورات الإحرام',
@@ -43,7 +44,6 @@ export const umrah = {
   orderWarning: {
     title: 'الطواف قبل السعي',
     message: 'لم يُسجَّل إتمام الطواف. أكمله أولًا، أو سجّل إتمامه إن كنت قد طفت.',
-    action: 'انتقل إلى الطواف',
   },
   startSheet: {
     title: 'هل تبدأ عمرتك الآن؟',
@@ -78,7 +78,6 @@ export const umrah = {
     message:
       'لم يُسجَّل إتمام {{stages}}. الحلق أو التقصير لا يكون إلا بعد الإحرام والطواف والسعي، وإنهاء العمرة في التطبيق لا يُنهي إحرامك.',
     confirm: 'أنهِها مع ذلك',
-    cancel: 'عودة',
     endedTitle: 'انتهت وفيها مراحل لم تتم',
     endedMessage:
       'لم يُسجَّل إتمام {{stages}}. إن بقي شيء من الطواف أو السعي فما زلت محرمًا: أكمله، واسأل أهل العلم إن كنت قد حلقت أو قصّرت.',

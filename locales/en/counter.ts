@@ -20,6 +20,7 @@ export const counter = {
     harwalah: 'Harwalah: run between the green markers',
   },
   markedDone: 'You marked this stage as done. Counting a round reopens it.',
+  showSteps: 'All the steps of {{stage}}',
   forMen: 'Men · {{hint}}',
   increment: 'Round completed',
   reset: {
@@ -30,12 +31,12 @@ export const counter = {
   },
   rapid: {
     message: 'Two rounds were counted within seconds.',
-    undo: 'Take one back',
-    dismiss: 'It is correct',
+    undo: 'Undo one',
+    dismiss: 'Keep both',
   },
   upcomingPrayer: {
     title: '{{prayer}} in {{duration}}',
-    message: 'Stop to pray, then continue from the same spot. Your count is kept.',
+    message: 'Pray, then resume from the same spot. Your count is kept.',
   },
   fullScreen: {
     open: 'Full-screen counting',
@@ -48,6 +49,7 @@ export const counter = {
   completion: {
     title: '{{stage}} is complete',
     nextStage: 'Go on to {{stage}}',
+    stepSeparator: ' · ',
     startAnotherTawaf: 'Start another Tawaf',
   },
 } as const;

@@ -5,7 +5,7 @@ export const umrah = {
   stageSummaries: {
     ihram: 'Intention and Talbiyah at the miqat',
     tawaf: 'Seven rounds of the Kaaba',
-    sai: 'Seven laps between Safa and Marwah',
+    sai: 'Seven rounds between Safa and Marwah',
     tahallul: 'Shaving or shortening the hair',
   },
   statuses: { todo: 'Not started', doing: 'In progress', done: 'Done' },
@@ -17,6 +17,7 @@ export const umrah = {
   startNew: 'Start a new Umrah',
   openCounter: 'Open the counter',
   continueStage: 'Continue {{stage}}',
+  goToStage: 'Go to {{stage}}',
   nextStage: 'Next: {{stage}}',
   links: {
     prohibitions: 'Ihram prohibitions',
@@ -43,7 +44,6 @@ export const umrah = {
   orderWarning: {
     title: 'Tawaf comes before Sa‘i',
     message: 'Tawaf is not marked as done. Finish it first, or mark it as done if you already have.',
-    action: 'Go to Tawaf',
   },
   startSheet: {
     title: 'Start your Umrah?',
@@ -78,7 +78,6 @@ export const umrah = {
     message:
       'Not marked as done: {{stages}}. The hair is cut only after Ihram, Tawaf and Sa‘i. Ending the Umrah in the app does not end your Ihram.',
     confirm: 'End it anyway',
-    cancel: 'Go back',
     endedTitle: 'Ended with unfinished stages',
     endedMessage:
       'Not marked as done: {{stages}}. If Tawaf or Sa‘i is incomplete, you are still in Ihram: complete it, and ask a scholar if you have already cut your hair.',

@@ -37,3 +37,12 @@ test('the schema rejects logs that count the same round twice', () => {
 
   expect(v.is(roundLogsSchema, [log, log])).toBe(false);
 });
+
+test.each(['0001-01-01T00:00:00Z', '9999-01-01T00:00:00Z', 'yesterday'])(
+  'the schema rejects the time %s',
+  (at) => {
+    const [log] = createLogs(0);
+
+    expect(v.is(roundLogsSchema, [{ ...log, at }])).toBe(false);
+  },
+);
