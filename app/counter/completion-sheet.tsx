@@ -43,15 +43,14 @@ function useNextAction(counterId: CounterId): LabeledAction {
   }
 }
 
-/** Names every step in one paragraph, for a layout in which only the first one fits above the button. */
+/** Names every step first, for a layout in which only the first one fits above the button. */
 function StepOverview({ counterId }: { counterId: CounterId }): ReactElement {
-  const t = useTranslator();
   const language = useLanguage();
   const steps = filterByAudience(listStepsAfterRounds(counterId), useSetting('pilgrim'));
 
   return (
     <AppText weight="medium" align="center">
-      {steps.map(({ title }) => title[language]).join(t('counter.completion.stepSeparator'))}
+      {steps.map(({ title }) => title[language]).join('\n')}
     </AppText>
   );
 }
@@ -73,8 +72,8 @@ export function CompletionSheet({ counterId }: { counterId: CounterId }): ReactE
         <AppText role="heading" variant="title" color="accent" align="center" maxScale={1}>
           {t('counter.completion.title', { stage: t(`umrah.stages.${stage}`) })}
         </AppText>
-        {isNarrow && stage === 'tawaf' && <StepOverview counterId={counterId} />}
         <RapidCountNotice counterId={counterId} hasActions={false} />
+        {isNarrow && stage === 'tawaf' && <StepOverview counterId={counterId} />}
         <GuidanceList items={listStepsAfterRounds(counterId)} />
         {stage === 'tawaf' && <SupplicationCard supplication={getSupplication('maqam-ibrahim')} isCompact />}
       </ScrollView>

@@ -5,26 +5,26 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useTranslator } from '@/hooks/use-appearance';
 
-const LINK_GROUPS = [
-  [
+const LINK_GROUPS = {
+  reference: [
     { route: 'Prohibitions', titleKey: 'prohibitions', icon: 'hand-back-right-off-outline' },
     { route: 'Miqat', titleKey: 'miqat', icon: 'airplane' },
     { route: 'WhatIf', titleKey: 'whatIf', icon: 'help-circle-outline' },
   ],
-  [
+  tools: [
     { route: 'PersonalSupplications', titleKey: 'personalSupplications', icon: 'notebook-heart-outline' },
     { route: 'VoluntaryTawaf', titleKey: 'voluntaryTawaf', icon: 'rotate-left' },
     { route: 'UmrahHistory', titleKey: 'history', icon: 'history' },
   ],
-] as const;
+} as const;
 
-export function GuideLinks(): ReactElement[] {
+export function GuideLinks({ group }: { group: keyof typeof LINK_GROUPS }): ReactElement {
   const t = useTranslator();
   const navigation = useNavigation();
 
-  return LINK_GROUPS.map((links) => (
-    <ListGroup key={links[0].route}>
-      {links.map(({ route, titleKey, icon }) => (
+  return (
+    <ListGroup>
+      {LINK_GROUPS[group].map(({ route, titleKey, icon }) => (
         <ListRow
           key={route}
           icon={icon}
@@ -33,5 +33,5 @@ export function GuideLinks(): ReactElement[] {
         />
       ))}
     </ListGroup>
-  ));
+  );
 }

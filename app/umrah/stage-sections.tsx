@@ -12,6 +12,7 @@ import { getStageContent } from '@/lib/content/umrah-content';
 import type { Stage } from '@/lib/umrah/stage';
 
 import { GuidanceList } from './guidance-list';
+import { GuideLinks } from './guide-links';
 
 export function StageSections({ stage }: { stage: Stage }): ReactElement {
   const t = useTranslator();
@@ -27,6 +28,7 @@ export function StageSections({ stage }: { stage: Stage }): ReactElement {
       <Card>
         <GuidanceList items={steps} />
       </Card>
+      {stage === 'ihram' && <GuideLinks group="reference" />}
 
       <SectionTitle title={t('umrah.detail.sunnahs')} />
       <Card>

@@ -27,7 +27,8 @@ export function UmrahGuideScreen(): ReactElement {
     >
       {session?.status === 'completed' ? <CompletedSessionCard session={session} /> : <UmrahSummaryCard />}
       <StageTimeline session={session} />
-      <GuideLinks />
+      <GuideLinks group="reference" />
+      <GuideLinks group="tools" />
       {session?.status === 'active' && <ActiveSessionActions />}
       {session && areAllStagesDone(session) && (
         <ListGroup>

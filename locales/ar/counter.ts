@@ -57,7 +57,6 @@ export const counter = {
   completion: {
     title: 'تم {{stage}}',
     nextStage: 'انتقل إلى {{stage}}',
-    stepSeparator: '، ثم ',
     startAnotherTawaf: 'ابدأ طوافًا جديدًا',
   },
 } as const;

@@ -49,7 +49,6 @@ export const counter = {
   completion: {
     title: '{{stage}} is complete',
     nextStage: 'Go on to {{stage}}',
-    stepSeparator: ' · ',
     startAnotherTawaf: 'Start another Tawaf',
   },
 } as const;

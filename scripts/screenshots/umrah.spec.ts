@@ -14,6 +14,8 @@ test('guide without a session', async ({ open, capture, page }) => {
   await capture('umrah-guide-idle');
   await page.getByTestId('start-umrah').click();
   await capture('umrah-pilgrim-question');
+  await page.getByTestId('pilgrim-woman').click();
+  await capture('umrah-ihram');
 });
 
 test('guide with an active session', async ({ open, capture, scroll, page, t }) => {
