@@ -16,8 +16,11 @@ type OffsetRowProps = {
   onChange(offset: number): void;
 };
 
+/** Keeps the sign to the left of the digits on Android, which ignores the `writingDirection` style. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 function formatOffset(offset: number): string {
-  return offset > 0 ? `+${offset}` : `${offset}`;
+  return `${LEFT_TO_RIGHT_MARK}${offset > 0 ? '+' : ''}${offset}`;
 }
 
 /** A row whose stepper sets an integer from `-maxOffset` to `maxOffset`. */

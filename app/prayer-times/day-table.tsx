@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PRAYER_ICONS } from '@/components/prayer-icons';
+import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
@@ -32,6 +34,20 @@ function NextPrayerNotice({ nextPrayer, today }: { nextPrayer: NextPrayer; today
   );
 }
 
+/** Says what the toggles do. Screen readers get that from each toggle's own label. */
+function ToggleColumnHeading(): ReactElement {
+  const t = useTranslator();
+
+  return (
+    <View aria-hidden style={styles.heading}>
+      <Icon name="bell-outline" size={16} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary">
+        {t('prayerTimes.adhanAlert')}
+      </AppText>
+    </View>
+  );
+}
+
 export function DayTable({ prayerDay, today }: { prayerDay: PrayerDay; today: string }): ReactElement {
   const nextPrayer = useNextPrayer();
   const hasNextPrayer = nextPrayer?.prayerDay.date === prayerDay.date;
@@ -39,6 +55,7 @@ export function DayTable({ prayerDay, today }: { prayerDay: PrayerDay; today: st
   return (
     <>
       <Card style={styles.table}>
+        <ToggleColumnHeading />
         {PRAYER_TIME_NAMES.map((name) => (
           <PrayerRow
             key={name}
@@ -57,5 +74,12 @@ export function DayTable({ prayerDay, today }: { prayerDay: PrayerDay; today: st
 }
 
 const styles = StyleSheet.create({
-  table: { gap: SPACING.xs, padding: SPACING.sm },
+  table: { gap: 0, padding: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
 });

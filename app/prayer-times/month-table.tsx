@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -43,6 +43,7 @@ export function MonthTable({
   today: string;
 }): ReactElement {
   const t = useTranslator();
+  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const scrollRef = useRef<ScrollView>(null);
 
@@ -58,14 +59,16 @@ export function MonthTable({
     <View style={[useCardStyle(), styles.table]}>
       {!isNarrow && <ColumnHeadings />}
       <ScrollView ref={scrollRef} contentContainerStyle={styles.rows}>
-        {timetable.rows.map((row) => (
-          <MonthRow
-            key={row.date}
-            row={row}
-            isToday={row.date === today}
-            isNarrow={isNarrow}
-            onLayout={row.date === today ? scrollToRow : undefined}
-          />
+        {timetable.rows.map((row, rowIndex) => (
+          <Fragment key={row.date}>
+            {rowIndex > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+            <MonthRow
+              row={row}
+              isToday={row.date === today}
+              isNarrow={isNarrow}
+              onLayout={row.date === today ? scrollToRow : undefined}
+            />
+          </Fragment>
         ))}
       </ScrollView>
       {timetable.hasEstimatedTimes && (
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   heading: { flex: 1 },
-  rows: { gap: SPACING.xs, padding: SPACING.xs },
+  rows: { gap: 2, padding: SPACING.xs },
+  divider: { height: 1, marginHorizontal: SPACING.md },
   legend: { padding: SPACING.xs },
 });

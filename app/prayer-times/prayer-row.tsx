@@ -16,6 +16,9 @@ import { formatClockTimeParts } from '@/lib/time/format-clock-time';
 import { formatDuration } from '@/lib/time/format-duration';
 import { MS_PER_MINUTE } from '@/lib/time/units';
 
+/** Keeps the longest name and time on one line of a small phone at the largest font size. */
+const NARROW_TIME_FONT_SIZE = 18;
+
 function RemainingTime({ targetMs }: { targetMs: number }): ReactElement {
   const t = useTranslator();
   const duration = formatDuration(targetMs - useNow(MS_PER_MINUTE), t);
@@ -47,7 +50,12 @@ export function PrayerRow({ prayerDay, name, isNext }: PrayerRowProps): ReactEle
           <AppText variant="label" color={color}>
             {getPrayerLabel(name, prayerDay.date, t)}
           </AppText>
-          <AppText variant="title" color={color} testID={`prayer-time-${name}`}>
+          <AppText
+            variant="title"
+            color={color}
+            fontSize={isNarrow ? NARROW_TIME_FONT_SIZE : undefined}
+            testID={`prayer-time-${name}`}
+          >
             {digits}
             {period !== '' && <AppText variant="caption" color={color}>{` ${period}`}</AppText>}
           </AppText>

@@ -6,7 +6,7 @@ import { type ClockFormat, formatClockTimeParts, joinClockTimeParts } from '@/li
 import {
   type CalendarSystem,
   formatDayAndMonth,
-  formatMonthAndYear,
+  formatMonthRange,
   formatWeekday,
 } from '@/lib/time/format-date';
 import type { Translator } from '@/locales/get-translator';
@@ -107,20 +107,19 @@ export function describeTimetable(
   clockFormat: ClockFormat,
 ): TimetableDescription {
   const { firstDate, lastDate, days } = buildMonthTimetable(getPrayerDay, query);
-  const otherSystem = OTHER_CALENDAR_SYSTEM[query.calendarSystem];
+  const first = convertToBothCalendars(firstDate, query.hijriOffsetDays);
+  const last = convertToBothCalendars(lastDate, query.hijriOffsetDays);
+  const rowFormat = { ...clockFormat, t: cacheTranslations(clockFormat.t) };
 
-  function formatMonthOf(isoDate: string, calendarSystem: CalendarSystem): string {
-    const dates = convertToBothCalendars(isoDate, query.hijriOffsetDays);
-    return formatMonthAndYear(calendarSystem, dates[calendarSystem], clockFormat.t);
+  function formatMonths(calendarSystem: CalendarSystem): string {
+    return formatMonthRange(calendarSystem, first[calendarSystem], last[calendarSystem], clockFormat.t);
   }
 
-  const rowFormat = { ...clockFormat, t: cacheTranslations(clockFormat.t) };
-  const otherMonths = new Set([formatMonthOf(firstDate, otherSystem), formatMonthOf(lastDate, otherSystem)]);
   return {
     firstDate,
     lastDate,
-    title: formatMonthOf(firstDate, query.calendarSystem),
-    subtitle: [...otherMonths].join(' – '),
+    title: formatMonths(query.calendarSystem),
+    subtitle: formatMonths(OTHER_CALENDAR_SYSTEM[query.calendarSystem]),
     rows: days.map((day) => describeRow(day, query.calendarSystem, rowFormat)),
     hasEstimatedTimes: days.some(({ prayerDay }) => prayerDay.estimatedTimes.length > 0),
   };

@@ -21,12 +21,26 @@ export function formatDayAndMonth(
 }
 
 /** Example: "January 2027". */
-export function formatMonthAndYear(
+function formatMonthAndYear(
   calendarSystem: CalendarSystem,
   { year, month }: CalendarDate,
   t: Translator,
 ): string {
   return `${formatMonthName(calendarSystem, month, t)} ${year}`;
+}
+
+/** Example: "January – February 2027". A month or a year that both dates share is named once. */
+export function formatMonthRange(
+  calendarSystem: CalendarSystem,
+  first: CalendarDate,
+  last: CalendarDate,
+  t: Translator,
+): string {
+  const end = formatMonthAndYear(calendarSystem, last, t);
+  if (first.year !== last.year) {
+    return `${formatMonthAndYear(calendarSystem, first, t)} – ${end}`;
+  }
+  return first.month === last.month ? end : `${formatMonthName(calendarSystem, first.month, t)} – ${end}`;
 }
 
 /** Example: "15 January 2027". */

@@ -18,6 +18,7 @@ export const prayerTimes = {
   backToToday: 'العودة إلى اليوم',
   previous: { day: 'اليوم السابق', month: 'الشهر السابق' },
   next: { day: 'اليوم التالي', month: 'الشهر التالي' },
+  adhanAlert: 'تنبيه الأذان',
   changeLocation: 'تغيير الموقع',
   estimated: 'تقديري',
   estimatedLegend: '* وقت تقديري',

@@ -18,6 +18,7 @@ export const prayerTimes = {
   backToToday: 'Back to today',
   previous: { day: 'Previous day', month: 'Previous month' },
   next: { day: 'Next day', month: 'Next month' },
+  adhanAlert: 'Adhan alert',
   changeLocation: 'Change location',
   estimated: 'Estimated',
   estimatedLegend: '* Estimated time',

@@ -12,11 +12,15 @@ function describeMonth(location, date, calendarSystem) {
 }
 
 test.each([
-  ['hijri', 'Ramadan 1448', 'February 2027 – March 2027'],
-  ['gregorian', 'February 2027', 'Sha‘ban 1448 – Ramadan 1448'],
-])('a %s month is titled %s, above the months that it overlaps', (calendarSystem, title, subtitle) => {
-  expect(describeMonth(MAKKAH, '2027-02-20', calendarSystem)).toMatchObject({ title, subtitle });
-});
+  ['hijri', '2027-02-20', 'Ramadan 1448', 'February – March 2027'],
+  ['hijri', '2027-01-01', 'Rajab 1448', 'December 2026 – January 2027'],
+  ['gregorian', '2027-02-20', 'February 2027', 'Sha‘ban – Ramadan 1448'],
+])(
+  'the %s month of %s is titled %s, above the months that it overlaps',
+  (calendarSystem, date, title, subtitle) => {
+    expect(describeMonth(MAKKAH, date, calendarSystem)).toMatchObject({ title, subtitle });
+  },
+);
 
 test('a row names its day in both calendars', () => {
   expect(describeMonth(MAKKAH, '2027-02-20', 'hijri').rows[0]).toMatchObject({
