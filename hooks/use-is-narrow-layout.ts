@@ -1,12 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useFontMultiplier } from './use-appearance';
+import { useTextScale } from './use-text-scale';
 
 /** The least window width, at the default text size, that fits a row of prayer names. */
 const MIN_WIDE_LAYOUT_WIDTH = 335;
 
 /** True on a small phone or with large text, where a row of times must wrap. */
 export function useIsNarrowLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / (fontScale * useFontMultiplier()) < MIN_WIDE_LAYOUT_WIDTH;
+  return useWindowDimensions().width / useTextScale() < MIN_WIDE_LAYOUT_WIDTH;
 }

@@ -59,11 +59,11 @@ export function MinuteOffsetGroup({ prayerDay }: { prayerDay?: PrayerDay }): Rea
           );
         })}
       </ListGroup>
+      <GroupFootnote text={t('calculation.offsets.description')} />
       {(offsets.maghrib ?? 0) < 0 && (
         <Notice tone="danger" icon="alert-outline" message={t('calculation.offsets.earlyMaghribWarning')} />
       )}
       {(offsets.fajr ?? 0) > 0 && <Notice message={t('calculation.offsets.lateFajrWarning')} />}
-      <GroupFootnote text={t('calculation.offsets.description')} />
     </>
   );
 }

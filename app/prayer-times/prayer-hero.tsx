@@ -11,8 +11,10 @@ import { useTranslator } from '@/hooks/use-appearance';
 import { useNextPrayer } from '@/hooks/use-next-prayer';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
+import { areDefaultOptions } from '@/lib/prayer-times/calculation-options';
 import { findFastingDay } from '@/lib/prayer-times/find-fasting-day';
-import { selectHijriOffsetDays } from '@/store/calculation/calculation-slice';
+import { getCalculationLabel } from '@/lib/prayer-times/get-calculation-label';
+import { selectCalculationOptions } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
 
 import { FastTimes } from './fast-times';
@@ -25,11 +27,11 @@ export function PrayerHero(): ReactElement | null {
   const today = useToday();
   const nextPrayer = useNextPrayer();
   const getPrayerDay = useAppSelector(selectPrayerDayCalculator);
-  const hijriOffsetDays = useAppSelector(selectHijriOffsetDays);
+  const options = useAppSelector(selectCalculationOptions);
   if (!nextPrayer || !getPrayerDay) return null;
 
   const prayerDay = getPrayerDay(today);
-  const fastingDay = findFastingDay(getPrayerDay, nextPrayer, hijriOffsetDays);
+  const fastingDay = findFastingDay(getPrayerDay, nextPrayer, options.hijriOffsetDays);
 
   return (
     <ThemeOverride theme={DARK_THEME}>
@@ -52,6 +54,11 @@ export function PrayerHero(): ReactElement | null {
             <View style={styles.panel}>
               <FastTimes prayerDay={fastingDay} isTomorrow={fastingDay.date > today} />
             </View>
+          )}
+          {!areDefaultOptions(options) && (
+            <AppText variant="caption" align="center">
+              {getCalculationLabel(options, t)}
+            </AppText>
           )}
         </View>
       </LinearGradient>
