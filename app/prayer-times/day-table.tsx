@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertPermissionNotice } from '@/app/alerts/alert-permission-notice';
 import { PRAYER_ICONS } from '@/components/prayer-icons';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -65,6 +66,7 @@ export function DayTable({ prayerDay, today }: { prayerDay: PrayerDay; today: st
           />
         ))}
       </Card>
+      <AlertPermissionNotice />
       {nextPrayer && !hasNextPrayer && prayerDay.date === today && (
         <NextPrayerNotice nextPrayer={nextPrayer} today={today} />
       )}

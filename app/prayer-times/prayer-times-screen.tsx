@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AlertPermissionNotice } from '@/app/alerts/alert-permission-notice';
 import { LocationNotice } from '@/components/location-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup } from '@/components/ui/list-group';
@@ -72,7 +71,6 @@ export function PrayerTimesScreen(): ReactElement {
             subtitle={formatGregorianDate(date, t)}
             onSelectDate={selectDate}
           />
-          <AlertPermissionNotice />
           <DayTable prayerDay={getPrayerDay(date)} today={today} />
         </>
       )}

@@ -19,7 +19,7 @@ import { PRAYER_TIME_NAMES, type PrayerDay } from './prayer-day';
 import { createSolarDay } from './solar-day';
 import { getTimetableConvention } from './timetable-convention';
 
-export interface PrayerDayInput extends Coordinates {
+interface PrayerDayInput extends Coordinates {
   /** The civil date in `tz`, as YYYY-MM-DD. */
   date: string;
   tz: string;

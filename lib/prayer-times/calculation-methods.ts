@@ -9,8 +9,7 @@ export const METHOD_IDS = [
 
 export type MethodId = (typeof METHOD_IDS)[number];
 
-export type IshaRule =
-  { depressionDegrees: number } | { intervalMinutes: number; ramadanIntervalMinutes: number };
+type IshaRule = { depressionDegrees: number } | { intervalMinutes: number; ramadanIntervalMinutes: number };
 
 export interface CalculationMethod {
   fajrDepressionDegrees: number;

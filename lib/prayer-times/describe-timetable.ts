@@ -25,7 +25,7 @@ import {
   type PrayerTimeName,
 } from './prayer-day';
 
-export interface TimeCell {
+interface TimeCell {
   name: PrayerTimeName;
   label: string;
   /** The time without its period, followed by an asterisk if it is estimated. */

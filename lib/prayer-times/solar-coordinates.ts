@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@/lib/time/units';
 
-export interface SolarCoordinates {
+interface SolarCoordinates {
   declinationRadians: number;
   /** Apparent solar time minus mean solar time. */
   equationOfTimeMinutes: number;

@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/lib/time/units';
 
 import { calculateSolarCoordinates } from './solar-coordinates';
 
-export interface SunPosition {
+interface SunPosition {
   /** Clockwise from true north, in [0, 360). */
   azimuthDegrees: number;
   /** Of the Sun's centre, without refraction. */

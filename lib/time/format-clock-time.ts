@@ -9,7 +9,7 @@ export interface ClockFormat {
   t: Translator;
 }
 
-export interface ClockTimeParts {
+interface ClockTimeParts {
   digits: string;
   /** The AM or PM marker; empty on a 24-hour clock. */
   period: string;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from '@/lib/prayer-times/calculation-options';
 
-export type CalculationState = {
+type CalculationState = {
   options: CalculationOptions;
   /** True from an arrival in Saudi Arabia with non-default options until the user answers or leaves. */
   isOfferPending: boolean;
