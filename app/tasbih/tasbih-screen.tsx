@@ -50,20 +50,20 @@ export function TasbihScreen(): ReactElement {
       isScrollable={false}
       header={<ScreenHeader title={t('tasbih.title')} actions={historyButton} />}
       footer={<TasbihControls onCount={handleCount} />}
-      toast={
-        toastTarget !== null && (
-          <Toast
-            message={t('tasbih.targetReached', { target: toastTarget })}
-            onDismiss={() => setToastTarget(null)}
-          />
-        )
-      }
     >
       <View style={styles.content}>
         <PhrasePicker />
         <View style={styles.options}>
           <TargetPicker />
           <TasbihResetButton />
+          {toastTarget !== null && (
+            <View style={styles.toast}>
+              <Toast
+                message={t('tasbih.targetReached', { target: toastTarget })}
+                onDismiss={() => setToastTarget(null)}
+              />
+            </View>
+          )}
         </View>
         <TasbihRing onCount={handleCount} />
       </View>
@@ -74,4 +74,6 @@ export function TasbihScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   options: { flexDirection: 'row', gap: SPACING.sm },
+  // Above the ring, because at the bottom it would hide the count on a small phone.
+  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
