@@ -3,7 +3,7 @@ export const tasbih = {
   count: 'Count',
   countValue: 'Current count: {{value}}',
   ofTarget: 'of {{target}}',
-  targetReached: 'You reached your target of {{target}}',
+  targetReached: 'Target reached: {{target}}',
   maximumReached: 'This is the highest count. Reset to start again.',
   phrase: {
     change: 'Change the phrase: {{phrase}}',

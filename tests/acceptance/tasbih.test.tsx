@@ -24,7 +24,7 @@ test('check 9: at 32 of 33 a tap gives a pulse and a toast, and the next tap sho
   await pressButton('Count');
 
   expect(services.haptics.events).toEqual(['success']);
-  expect(screen.getByText('You reached your target of 33')).toBeOnTheScreen();
+  expect(screen.getByText('Target reached: 33')).toBeOnTheScreen();
 
   await pressButton('Count');
 
@@ -38,7 +38,7 @@ test('undo at the target withdraws the toast', async () => {
   await pressButton('Undo');
 
   expectCount(32);
-  expect(screen.queryByText('You reached your target of 33')).toBeNull();
+  expect(screen.queryByText('Target reached: 33')).toBeNull();
 });
 
 test('at 99,999 the count button is disabled and says why', async () => {
