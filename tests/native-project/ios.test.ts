@@ -23,10 +23,10 @@ function readXcodeProject() {
   return IOSConfig.XcodeUtils.getPbxproj(project.copyRoot);
 }
 
-function listResourcePaths(targetName) {
+function listPhasePaths(targetName, phaseName) {
   const xcodeProject = readXcodeProject();
   return xcodeProject
-    .pbxResourcesBuildPhaseObj(xcodeProject.findTargetKey(targetName))
+    .buildPhaseObject(`PBX${phaseName}BuildPhase`, phaseName, xcodeProject.findTargetKey(targetName))
     .files.map(({ value }) => xcodeProject.pbxBuildFileSection()[value].fileRef)
     .map((fileRef) => IOSConfig.XcodeUtils.unquote(xcodeProject.pbxFileReferenceSection()[fileRef].path));
 }
@@ -55,6 +55,12 @@ describe.each([
     expect(readSource()).toContain(`.supportedFamilies([${expectedFamilies}])`);
   });
 
+  test('gets its entries from the windowed provider', () => {
+    expect(readSource()).toMatch(
+      /provider: WindowedTimelineProvider\(name: name\)\) \{ entry in\s+WidgetsEntryView\(entry: entry\.content\)/,
+    );
+  });
+
   test('is laid out left to right on every device', () => {
     expect(readSource()).toContain('.environment(\\.layoutDirection, .leftToRight)');
   });
@@ -70,8 +76,15 @@ describe.each([
   });
 });
 
+test('the extension compiles each of its Swift files', () => {
+  const swiftFileNames = project.listFiles(EXTENSION).filter((name) => name.endsWith('.swift'));
+
+  expect(swiftFileNames).toContain('WindowedTimelineProvider.swift');
+  expect(listPhasePaths(EXTENSION, 'Sources').sort()).toEqual(swiftFileNames.sort());
+});
+
 test('the extension bundles its privacy manifest and its strings', () => {
-  expect(listResourcePaths(EXTENSION)).toEqual([
+  expect(listPhasePaths(EXTENSION, 'Resources')).toEqual([
     'PrivacyInfo.xcprivacy',
     'en.lproj/Localizable.strings',
     'ar.lproj/Localizable.strings',
@@ -79,7 +92,7 @@ test('the extension bundles its privacy manifest and its strings', () => {
 });
 
 test('the app bundles its privacy manifest and its strings', () => {
-  expect(listResourcePaths(APP)).toEqual(
+  expect(listPhasePaths(APP, 'Resources')).toEqual(
     expect.arrayContaining([
       'Ashwat/PrivacyInfo.xcprivacy',
       'en.lproj/InfoPlist.strings',

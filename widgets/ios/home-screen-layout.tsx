@@ -118,8 +118,7 @@ export function HomeScreenLayout(
   }
 
   function renderContent(): ReactElement[] {
-    // The system's widget picker previews the first entry, even after its prayer has passed.
-    if (!prayer || !day || prayer.endMs <= Date.now()) {
+    if (!prayer || !day) {
       const textModifiers = [font({ size: 15, weight: 'medium' }), foregroundStyle(palette.text)];
       return [
         <VStack spacing={8} modifiers={[frame({ maxWidth: Infinity })]}>

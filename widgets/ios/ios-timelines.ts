@@ -29,7 +29,7 @@ export interface LockScreenProps {
   link: string;
   isRtl: boolean;
   symbols: typeof PRAYER_SYMBOLS;
-  /** Shown when there is no `prayer`, or when its time has passed. */
+  /** Shown when there is no `prayer`. */
   message: string;
   shortMessage: string;
   prayer?: Pick<WidgetPrayerEntry, 'startMs' | 'endMs' | 'nextPrayer'>;

@@ -35,8 +35,7 @@ export function LockScreenLayout(props: LockScreenProps, context: WidgetEnvironm
   if (!props.link) return <Spacer modifiers={[clearBackground]} />;
 
   const rootModifiers = [clearBackground, widgetURL(props.link)];
-  // The system's widget picker previews the first entry, even after its prayer has passed.
-  const prayer = props.prayer && props.prayer.endMs > Date.now() ? props.prayer : undefined;
+  const { prayer } = props;
   const symbol = props.symbols[prayer ? prayer.nextPrayer.name : 'isha'];
   const startEdge = props.isRtl ? 'trailing' : 'leading';
 

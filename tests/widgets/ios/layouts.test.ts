@@ -10,6 +10,7 @@ import { WIDGET_PALETTES } from '@/widgets/widget-palettes';
 import { findModifier, listNodes, listTexts, loadLayout } from './widget-runtime';
 
 const layouts = {};
+const debugLayouts = {};
 const HOME_SCREEN_FAMILIES = ['systemSmall', 'systemMedium', 'systemLarge'];
 const FAMILIES = [...HOME_SCREEN_FAMILIES, 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 const IOS_17_ENVIRONMENT = {
@@ -22,16 +23,22 @@ const IOS_17_ENVIRONMENT = {
 beforeAll(async () => {
   layouts.homeScreen = await loadLayout('home-screen-layout.tsx');
   layouts.lockScreen = await loadLayout('lock-screen-layout.tsx');
+  debugLayouts.homeScreen = await loadLayout('home-screen-layout.tsx', { isDev: true });
+  debugLayouts.lockScreen = await loadLayout('lock-screen-layout.tsx', { isDev: true });
 });
 
 /** Renders the entry that WidgetKit shows at `nowMs`, for a cache published on Friday afternoon. */
 function renderWidget(
   widgetFamily,
-  { cache = createTestCache(), nowMs = FRIDAY_AFTERNOON_MS, environment = {}, props } = {},
+  { cache = createTestCache(), nowMs = FRIDAY_AFTERNOON_MS, environment = {}, props, isDev } = {},
 ) {
   const kind = HOME_SCREEN_FAMILIES.includes(widgetFamily) ? 'homeScreen' : 'lockScreen';
   const entry = buildIosTimelines(cache, FRIDAY_AFTERNOON_MS)[kind].findLast(({ date }) => date <= nowMs);
-  return layouts[kind](props ?? entry.props, { ...IOS_17_ENVIRONMENT, widgetFamily, ...environment }, nowMs);
+  return (isDev ? debugLayouts : layouts)[kind](props ?? entry.props, {
+    ...IOS_17_ENVIRONMENT,
+    widgetFamily,
+    ...environment,
+  });
 }
 
 function findCountdown(tree) {
@@ -80,12 +87,8 @@ describe.each(FAMILIES)('%s', (family) => {
     expect(findCountdown(tree)).toBeUndefined();
   });
 
-  test("shows no old time in the system's picker, which previews the first entry", () => {
-    const { props } = buildIosTimelines(createTestCache(), FRIDAY_AFTERNOON_MS).homeScreen[0];
-
-    expect(listTexts(renderWidget(family, { props, nowMs: MAGHRIB_MS }))).toEqual([
-      expect.stringMatching(/^Open the app/),
-    ]);
+  test('shows the same texts in a debug build', () => {
+    expect(listTexts(renderWidget(family, { isDev: true }))).toEqual(listTexts(renderWidget(family)));
   });
 
   test('renders the placeholder, which has no props', () => {

@@ -47,10 +47,10 @@ async function buildRuntime(): Promise<string> {
   return outputFiles[0].text;
 }
 
-/** Returns the source text into which a release build turns the layout that `fileName` exports. */
-function compileLayout(fileName: string): string {
+/** Returns the source text into which Metro turns the layout that `fileName` exports. */
+function compileLayout(fileName: string, isDev: boolean): string {
   const { code } = transformFileSync(path.join(PROJECT_ROOT, 'widgets/ios', fileName), {
-    caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes', isDev: false },
+    caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes', isDev },
   });
   const layoutExports = {};
   vm.runInNewContext(code, { exports: layoutExports, require: () => ({}) });
@@ -58,15 +58,13 @@ function compileLayout(fileName: string): string {
 }
 
 /** Evaluates a layout as WidgetsJSRuntime.swift does, in a context that has nothing of the app. */
-export async function loadLayout(fileName: string) {
+export async function loadLayout(fileName: string, { isDev = false } = {}) {
   const context = vm.createContext({});
   vm.runInContext(await buildRuntime(), context);
-  context.__expoWidgetLayout = vm.runInContext(`(${compileLayout(fileName)})`, context);
+  context.__expoWidgetLayout = vm.runInContext(`(${compileLayout(fileName, isDev)})`, context);
 
-  return (props: object, environment: object, nowMs: number) => {
-    vm.runInContext(`Date.now = () => ${nowMs}`, context);
-    return context.__expoWidgetRender(JSON.parse(JSON.stringify(props)), environment);
-  };
+  return (props: object, environment: object) =>
+    context.__expoWidgetRender(JSON.parse(JSON.stringify(props)), environment);
 }
 
 export function listNodes(node) {
