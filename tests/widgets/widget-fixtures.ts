@@ -1,10 +1,10 @@
 import { calculatePrayerDay } from '@/lib/prayer-times/calculate-prayer-day';
 import { createWidgetCache } from '@/lib/widgets/widget-cache';
-import { DEFAULT_NOW, MAKKAH_SETTINGS } from '@/tests/support/stored-records';
+import { MAKKAH_SETTINGS } from '@/tests/support/stored-records';
 
-/** Friday 15 January 2027, 16:18 in Makkah. */
-export const FRIDAY_AFTERNOON_MS = Date.parse(DEFAULT_NOW);
-export const MAGHRIB_MS = Date.parse('2027-01-15T18:00+03:00');
+/** Friday 22 January 2027, 16:18 in Makkah. All six times of this day equal the official table. */
+export const FRIDAY_AFTERNOON_MS = Date.parse('2027-01-22T16:18+03:00');
+export const MAGHRIB_MS = Date.parse('2027-01-22T18:04+03:00');
 
 export function createTestCache({
   location = MAKKAH_SETTINGS,

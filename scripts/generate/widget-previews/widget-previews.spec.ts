@@ -7,6 +7,7 @@ import { test } from '@playwright/test';
 import { LANGUAGES } from '@/lib/text/language';
 import { ANDROID_WIDGET_NAMES } from '@/services/widget-publisher/widget-publisher';
 import { openPreview } from '@/tests/support/open-preview';
+import { FRIDAY_AFTERNOON_MS } from '@/tests/widgets/widget-fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../assets/widget-previews');
 const WIDGET_SELECTOR = '[role="img"] > :first-child';
@@ -19,7 +20,11 @@ const WIDGET_ONLY_STYLE = `
 
 for (const language of LANGUAGES) {
   test(`widget previews in ${language}`, async ({ page }) => {
-    await openPreview(page, '/widgets', { widgets: 'android', settings: { lang: language } });
+    await openPreview(page, '/widgets', {
+      now: new Date(FRIDAY_AFTERNOON_MS).toISOString(),
+      widgets: 'android',
+      settings: { lang: language },
+    });
 
     for (const [index, widgetName] of ANDROID_WIDGET_NAMES.entries()) {
       await page

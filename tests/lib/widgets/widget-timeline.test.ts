@@ -24,7 +24,7 @@ function getEntryAt(isoInstant, cacheOptions = {}) {
 test('the cache holds yesterday, today and the next 30 days', () => {
   const dates = createTestCache().prayerDays.map(({ date }) => date);
 
-  expect([dates.length, dates[0], dates.at(-1)]).toEqual([32, '2027-01-14', '2027-02-14']);
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([32, '2027-01-21', '2027-02-21']);
 });
 
 test('an entry names the next prayer and its time', () => {

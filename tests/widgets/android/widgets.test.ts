@@ -73,7 +73,7 @@ describe.each([COMPACT, FULL_DAY])('$widgetName', (widgetInfo) => {
 
     const { light } = await updateWidget(widgetInfo);
 
-    expect(listTexts(light).join(' ')).toMatch(/^Makkah (Friday 7 Sha‘ban )?Maghrib 6:00 PM/);
+    expect(listTexts(light).join(' ')).toMatch(/^Makkah (Friday 14 Sha‘ban )?Maghrib 6:04 PM/);
   });
 
   test('is described to a screen reader', async () => {
@@ -81,7 +81,7 @@ describe.each([COMPACT, FULL_DAY])('$widgetName', (widgetInfo) => {
 
     const { light } = await updateWidget(widgetInfo);
 
-    expect(light.props.accessibilityLabel).toBe('Next prayer: Maghrib, 6:00 PM, Makkah');
+    expect(light.props.accessibilityLabel).toBe('Next prayer: Maghrib, 6:04 PM, Makkah');
   });
 
   test('opens Prayer Times', async () => {
@@ -166,7 +166,7 @@ test("the full-day widget lists the day's six times", async () => {
     listTexts((await updateWidget(FULL_DAY)).light)
       .slice(4)
       .join(' '),
-  ).toMatch(/^Fajr 5:41 AM Sunrise 7:0\d AM Jumu‘ah 12:30 PM Asr 3:38 PM Maghrib 6:00 PM Isha 7:30 PM$/);
+  ).toBe('Fajr 5:41 AM Sunrise 7:00 AM Jumu‘ah 12:33 PM Asr 3:42 PM Maghrib 6:04 PM Isha 7:34 PM');
 });
 
 test('a low full-day widget shows the five prayers side by side, with Fajr on the right in Arabic', async () => {
@@ -176,7 +176,7 @@ test('a low full-day widget shows the five prayers side by side, with Fajr on th
     listTexts((await updateWidget({ ...FULL_DAY, height: 150 })).light)
       .slice(4)
       .join(' '),
-  ).toBe('العشاء 7:30 المغرب 6:00 العصر 3:38 الجمعة 12:30 الفجر 5:41');
+  ).toBe('العشاء 7:34 المغرب 6:04 العصر 3:42 الجمعة 12:33 الفجر 5:41');
 });
 
 test('the full-day widget highlights the next prayer only', async () => {
@@ -186,7 +186,7 @@ test('the full-day widget highlights the next prayer only', async () => {
     ({ props }) => props.backgroundColor,
   );
 
-  expect(highlightedNodes.map(listTexts)).toEqual([['Maghrib', '6:00 PM']]);
+  expect(highlightedNodes.map(listTexts)).toEqual([['Maghrib', '6:04 PM']]);
 });
 
 test('text shrinks in a widget smaller than its design size', async () => {

@@ -55,12 +55,12 @@ function readLibrarySource(packageName, relativePath) {
 
 describe.each(FAMILIES)('%s', (family) => {
   test('shows the next prayer and its time', () => {
-    expect(listTexts(renderWidget(family)).join(' ')).toContain('Maghrib 6:00');
+    expect(listTexts(renderWidget(family)).join(' ')).toContain('Maghrib 6:04');
   });
 
   test('shows Isha from the instant of Maghrib', () => {
     expect(listTexts(renderWidget(family, { nowMs: MAGHRIB_MS })).join(' ')).toMatch(
-      /^(Makkah )?(Friday 7 Sha‘ban )?Isha 7:30/,
+      /^(Makkah )?(Friday 14 Sha‘ban )?Isha 7:34/,
     );
   });
 
@@ -122,8 +122,8 @@ test.each([...HOME_SCREEN_FAMILIES, 'accessoryRectangular'])('%s counts down to 
 });
 
 test("the large widget lists the day's six times", () => {
-  expect(listTexts(renderWidget('systemLarge')).slice(-12).join(' ')).toMatch(
-    /^Fajr 5:41 AM Sunrise 7:0\d AM Jumu‘ah 12:30 PM Asr 3:38 PM Maghrib 6:00 PM Isha 7:30 PM$/,
+  expect(listTexts(renderWidget('systemLarge')).slice(-12).join(' ')).toBe(
+    'Fajr 5:41 AM Sunrise 7:00 AM Jumu‘ah 12:33 PM Asr 3:42 PM Maghrib 6:04 PM Isha 7:34 PM',
   );
 });
 
