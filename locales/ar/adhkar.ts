@@ -2,7 +2,7 @@ export const adhkar = {
   title: 'الأذكار',
   tabs: { morning: 'الصباح', evening: 'المساء' },
   windowTitles: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
-  windowTimes: 'وقتها من {{start}} إلى {{end}}',
+  windowTimes: 'الوقت المقترح من {{start}} إلى {{end}}',
   now: 'الآن',
   currentTab: '{{label}}، وقتها الآن',
   fraction: '{{done}} من {{total}}',

@@ -27,7 +27,7 @@ export const counter = {
   countedAgo: 'آخر عدّ قبل {{duration}}',
   directions: { 'to-marwah': 'من الصفا إلى المروة', 'to-safa': 'من المروة إلى الصفا' },
   sunnahs: {
-    idtiba: 'الاضطباع: كشف الكتف الأيمن',
+    idtiba: 'الاضطباع: كشف الكتف اليمنى',
     ramal: 'الرَّمَل: إسراع الخطى في الثلاثة الأولى',
     harwalah: 'الهرولة بين العلمين الأخضرين',
   },

@@ -4,7 +4,7 @@ export const about = {
   privacy: {
     title: 'Your privacy',
     message:
-      'Ashwat collects no data and shares none. It has no account, adverts or tracking, and makes no network request. Your location is used on this phone alone, for prayer times and the Qibla.',
+      'Ashwat collects no data and shares none. It has no account, ads or tracking, and makes no network request. Your location is used on this phone alone, for prayer times and the Qibla.',
   },
   review: {
     title: 'About the content',

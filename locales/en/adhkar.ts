@@ -2,7 +2,7 @@ export const adhkar = {
   title: 'Adhkar',
   tabs: { morning: 'Morning', evening: 'Evening' },
   windowTitles: { morning: 'Morning adhkar', evening: 'Evening adhkar' },
-  windowTimes: 'From {{start}} to {{end}}',
+  windowTimes: 'Suggested time: {{start}} to {{end}}',
   now: 'Now',
   currentTab: '{{label}}, now',
   fraction: '{{done}} of {{total}}',

@@ -54,11 +54,11 @@ export const alerts = {
         message: 'Allow notifications for Ashwat in your phone’s settings to receive alerts.',
       },
       noLocation: {
-        title: 'Choose your location',
+        title: 'Set your location',
         message: 'Adhan alerts need a location to work out the prayer times.',
       },
       switchedOff: {
-        title: 'All alerts are switched off',
+        title: 'All alerts are turned off',
         message: 'Turn them on to get an alert at each of the five prayers.',
       },
       incomplete: {

@@ -8,8 +8,8 @@ export const counter = {
   currentRound: 'You are now in round {{ordinal}}',
   allRoundsDone: 'All seven rounds are complete',
   firstRoundHelp: {
-    tawaf: 'Start at the Black Stone, with the Kaaba on your left. Press +1 each time you return to it.',
-    sai: 'Start at Safa. Press +1 each time you reach Marwah or Safa.',
+    tawaf: 'Start at the Black Stone, with the Kaaba on your left. Tap +1 each time you return to it.',
+    sai: 'Start at Safa. Tap +1 each time you reach Marwah or Safa.',
   },
   countedJustNow: 'Counted just now',
   countedAgo: 'Counted {{duration}} ago',
@@ -36,7 +36,7 @@ export const counter = {
   },
   upcomingPrayer: {
     title: '{{prayer}} in {{duration}}',
-    message: 'Pray, then resume from the same spot. Your count is kept.',
+    message: 'Pray when it starts, then resume at the same spot. Your count is kept.',
   },
   fullScreen: {
     open: 'Full-screen counting',

@@ -18,8 +18,8 @@ export const location = {
       advice: 'Pick a city, or allow location in the phone’s settings and try again.',
     },
     disabled: {
-      title: 'Location is switched off on this phone',
-      advice: 'Pick a city, or switch location on and try again.',
+      title: 'Location is turned off on this phone',
+      advice: 'Pick a city, or turn location on and try again.',
     },
     unavailable: {
       title: 'Could not find your location',

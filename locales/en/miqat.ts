@@ -25,7 +25,7 @@ export const miqat = {
     alertIn: 'Alert in {{duration}}',
     dueWithoutAlert: 'In {{duration}}, with no alert',
     disclaimer:
-      'We remind you 2 hours and 1 hour before landing, in airplane mode too, so keep the sound on. These margins are the app’s own: it does not know when you cross the miqat, so follow the crew’s announcement.',
+      'We remind you 2 hours and 1 hour before landing, in flight mode too, so keep the sound on. These margins are the app’s own: it does not know when you cross the miqat, so follow the crew’s announcement.',
     steps: {
       changeClothes: {
         title: 'Change into your Ihram clothes',

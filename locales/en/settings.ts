@@ -13,7 +13,7 @@ export const settings = {
   widgets: 'Widgets',
   widgetsHint: 'Prayer times on the home and lock screens',
   worship: 'Umrah and counters',
-  pilgrim: 'Show the guidance for',
+  pilgrim: 'Show the guide for',
   haptics: 'Haptics',
   hapticsHint: 'A short vibration with each count',
   app: 'App',

@@ -17,7 +17,7 @@ export const widgets = {
     fullDay: 'Today’s times',
     add: 'Add to home screen',
     addNamed: 'Add to home screen: {{widget}}',
-    pinUnsupported: 'Your launcher can’t add it from here. Follow the steps in “How to add a widget”.',
+    pinUnsupported: 'Your phone cannot add it from here. Follow the steps in “How to add a widget”.',
     freshness:
       'Widgets hold 30 days of times. Open the app after you travel so that they follow your location.',
   },
@@ -27,7 +27,7 @@ export const widgets = {
       hold: 'Touch and hold an empty area of the Home Screen.',
       open: 'Tap Edit, then Add Widget (or tap +).',
       choose: 'Search for Ashwat, choose a size and tap Add Widget.',
-      lockScreen: 'For the Lock Screen, touch and hold it, tap Customize, then tap the area under the clock.',
+      lockScreen: 'For the Lock Screen, touch and hold it, tap Customise, then tap the area under the clock.',
     },
     android: {
       hold: 'Touch and hold an empty area of the home screen.',

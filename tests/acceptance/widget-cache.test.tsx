@@ -44,5 +44,5 @@ test('the Android gallery points to the manual steps when the launcher has no pr
 
   await pressButton('Add to home screen: Next prayer');
 
-  expect(screen.getByText(/^Your launcher can’t add it from here/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Your phone cannot add it from here/)).toBeOnTheScreen();
 });

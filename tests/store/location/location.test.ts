@@ -70,7 +70,7 @@ describe('in city mode', () => {
 
     await store.dispatch(switchToGps());
 
-    expect(services.screenReader.announcements).toEqual(['Location is switched off on this phone']);
+    expect(services.screenReader.announcements).toEqual(['Location is turned off on this phone']);
   });
 
   test('a permission prompt that rejects ends the request', async () => {
