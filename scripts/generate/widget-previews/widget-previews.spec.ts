@@ -7,10 +7,12 @@ import { test } from '@playwright/test';
 import { LANGUAGES } from '@/lib/text/language';
 import { ANDROID_WIDGET_NAMES } from '@/services/widget-publisher/widget-publisher';
 import { openPreview } from '@/tests/support/open-preview';
-import { FRIDAY_AFTERNOON_MS } from '@/tests/widgets/widget-fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../assets/widget-previews');
 const WIDGET_SELECTOR = '[role="img"] > :first-child';
+
+/** 16:18 in Makkah, on a day whose six times equal the official table. */
+const PREVIEW_INSTANT = '2027-01-22T13:18:00Z';
 
 /** Leaves the rounded corners transparent. */
 const WIDGET_ONLY_STYLE = `
@@ -21,7 +23,7 @@ const WIDGET_ONLY_STYLE = `
 for (const language of LANGUAGES) {
   test(`widget previews in ${language}`, async ({ page }) => {
     await openPreview(page, '/widgets', {
-      now: new Date(FRIDAY_AFTERNOON_MS).toISOString(),
+      now: PREVIEW_INSTANT,
       widgets: 'android',
       settings: { lang: language },
     });
