@@ -1,12 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PrayerStrip } from '@/components/prayer-strip';
 import { AppText } from '@/components/ui/app-text';
-import { ThemeOverride } from '@/components/ui/theme-override';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { DARK_THEME, HERO_GRADIENT } from '@/constants/theme';
+import { DARK_THEME } from '@/constants/theme';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useNextPrayer } from '@/hooks/use-next-prayer';
 import { useAppSelector } from '@/hooks/use-store';
@@ -19,7 +17,7 @@ import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-sel
 
 import { FastTimes } from './fast-times';
 import { NextPrayerSummary } from './next-prayer-summary';
-import { StarPattern } from './star-pattern';
+import { HeroCard } from '@/components/ui/hero-card';
 
 /** The next prayer with its countdown, today's five prayers and the Ramadan fast. Empty without a location. */
 export function PrayerHero(): ReactElement | null {
@@ -34,45 +32,34 @@ export function PrayerHero(): ReactElement | null {
   const fastingDay = findFastingDay(getPrayerDay, nextPrayer, options.hijriOffsetDays);
 
   return (
-    <ThemeOverride theme={DARK_THEME}>
-      <LinearGradient {...HERO_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.hero}>
-        <StarPattern />
-        <View style={styles.content}>
-          <NextPrayerSummary nextPrayer={nextPrayer} today={today} />
-          <View style={styles.panel}>
-            <PrayerStrip
-              prayerDay={prayerDay}
-              nextPrayerName={nextPrayer.prayerDay.date === today ? nextPrayer.name : undefined}
-            />
-          </View>
-          {prayerDay.estimatedTimes.length > 0 && (
-            <AppText variant="caption" align="center">
-              {t('prayerTimes.estimatedLegend')}
-            </AppText>
-          )}
-          {fastingDay && (
-            <View style={styles.panel}>
-              <FastTimes prayerDay={fastingDay} isTomorrow={fastingDay.date > today} />
-            </View>
-          )}
-          {!areDefaultOptions(options) && (
-            <AppText variant="caption" align="center">
-              {getCalculationLabel(options, t)}
-            </AppText>
-          )}
+    <HeroCard contentStyle={styles.content}>
+      <NextPrayerSummary nextPrayer={nextPrayer} today={today} />
+      <View style={styles.panel}>
+        <PrayerStrip
+          prayerDay={prayerDay}
+          nextPrayerName={nextPrayer.prayerDay.date === today ? nextPrayer.name : undefined}
+        />
+      </View>
+      {prayerDay.estimatedTimes.length > 0 && (
+        <AppText variant="caption" align="center">
+          {t('prayerTimes.estimatedLegend')}
+        </AppText>
+      )}
+      {fastingDay && (
+        <View style={styles.panel}>
+          <FastTimes prayerDay={fastingDay} isTomorrow={fastingDay.date > today} />
         </View>
-      </LinearGradient>
-    </ThemeOverride>
+      )}
+      {!areDefaultOptions(options) && (
+        <AppText variant="caption" align="center">
+          {getCalculationLabel(options, t)}
+        </AppText>
+      )}
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: DARK_THEME.colors.border,
-    borderRadius: RADIUS.hero,
-  },
   content: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.lg },
   panel: { borderRadius: RADIUS.card, backgroundColor: DARK_THEME.colors.card },
 });

@@ -1,13 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StarPattern } from '@/app/prayer-times/star-pattern';
 import { KaabaBadge } from '@/components/brand/kaaba-badge';
 import { AppText } from '@/components/ui/app-text';
-import { ThemeOverride } from '@/components/ui/theme-override';
+import { HeroCard } from '@/components/ui/hero-card';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { DARK_THEME, HERO_GRADIENT } from '@/constants/theme';
+import { DARK_THEME } from '@/constants/theme';
 import { useTranslator } from '@/hooks/use-appearance';
 import { formatSessionDates } from '@/lib/umrah/format-session';
 import type { UmrahSession } from '@/lib/umrah/umrah-session';
@@ -17,43 +15,32 @@ export function CompletionHero({ session }: { session: UmrahSession }): ReactEle
   const { hijri, gregorian } = formatSessionDates(session, t);
 
   return (
-    <ThemeOverride theme={DARK_THEME}>
-      <LinearGradient {...HERO_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.hero}>
-        <StarPattern />
-        <View style={styles.content}>
-          <KaabaBadge size={88} />
-          <View>
-            <AppText role="heading" variant="headline" align="center" maxScale={1.15}>
-              {t('umrah.completion.title')}
-            </AppText>
-            <AppText variant="label" color="accent" align="center">
-              {t('umrah.completion.blessing')}
-            </AppText>
-          </View>
-          <AppText weight="medium" align="center" style={styles.ruling}>
-            {t('umrah.completion.prohibitionsEnded')}
-          </AppText>
-          <View>
-            <AppText weight="medium" align="center">
-              {hijri}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" align="center">
-              {gregorian}
-            </AppText>
-          </View>
-        </View>
-      </LinearGradient>
-    </ThemeOverride>
+    <HeroCard contentStyle={styles.content}>
+      <KaabaBadge size={88} />
+      <View>
+        <AppText role="heading" variant="headline" align="center" maxScale={1.15}>
+          {t('umrah.completion.title')}
+        </AppText>
+        <AppText variant="label" color="accent" align="center">
+          {t('umrah.completion.blessing')}
+        </AppText>
+      </View>
+      <AppText weight="medium" align="center" style={styles.ruling}>
+        {t('umrah.completion.prohibitionsEnded')}
+      </AppText>
+      <View>
+        <AppText weight="medium" align="center">
+          {hijri}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {gregorian}
+        </AppText>
+      </View>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: DARK_THEME.colors.border,
-    borderRadius: RADIUS.hero,
-  },
   content: {
     alignItems: 'center',
     gap: SPACING.lg,
