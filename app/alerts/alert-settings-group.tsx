@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AlertPermissionNotice } from '@/components/alert-permission-notice';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow, StaticRow, SwitchRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -14,8 +15,6 @@ import { selectActiveAdhanPrayers } from '@/store/alerts/alert-selectors';
 import { changeReminderSettings, switchAdhanAlerts } from '@/store/alerts/alert-thunks';
 import { selectAlertPermission } from '@/store/alerts/alerts-slice';
 import { PRE_REMINDER_MINUTES } from '@/store/settings/settings-schema';
-
-import { AlertPermissionNotice } from './alert-permission-notice';
 
 function describePrayers(prayers: readonly PrayerName[], t: Translator): string {
   if (prayers.length === 0) return t('alerts.settings.adhanNone');

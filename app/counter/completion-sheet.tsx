@@ -2,11 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { GuidanceList } from '@/app/umrah/guidance-list';
 import { SupplicationCard } from '@/components/recitation/supplication-card';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import type { LabeledAction } from '@/components/ui/labeled-action';
+import { GuidanceList } from '@/components/umrah/guidance-list';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useLanguage, useTheme, useTranslator } from '@/hooks/use-appearance';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { StartUmrahSheet } from '@/app/umrah/start-umrah-sheet';
 import { CountControls } from '@/components/count-controls';
 import { Screen } from '@/components/ui/screen';
+import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useKeepAwake } from '@/hooks/use-keep-awake';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RoundSegments } from '@/app/umrah/round-segments';
 import { AppText } from '@/components/ui/app-text';
 import { ThemeOverride } from '@/components/ui/theme-override';
+import { RoundSegments } from '@/components/umrah/round-segments';
 import { UnsavedNotice } from '@/components/unsaved-notice';
 import { SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { SaiOrderWarning } from '@/app/umrah/sai-order-warning';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { SaiOrderWarning } from '@/components/umrah/sai-order-warning';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import type { CounterId } from '@/lib/umrah/stage';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AlertPermissionNotice } from '@/app/alerts/alert-permission-notice';
+import { AlertPermissionNotice } from '@/components/alert-permission-notice';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertPermissionNotice } from '@/app/alerts/alert-permission-notice';
+import { AlertPermissionNotice } from '@/components/alert-permission-notice';
 import { PRAYER_ICONS } from '@/components/prayer-icons';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';

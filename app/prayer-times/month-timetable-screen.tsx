@@ -18,9 +18,10 @@ import { selectHijriOffsetDays } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
 
 import { MonthTable } from './month-table';
-import { BackToTodayButton, PeriodNavigator } from './period-navigator';
+import { PeriodNavigator } from './period-navigator';
 import { useSelectedDate } from './use-selected-date';
 import { useTimetableCaption } from './use-timetable-caption';
+import { BackToTodayButton } from '@/app/prayer-times/back-to-today-button';
 
 const CALENDAR_SYSTEMS: CalendarSystem[] = ['hijri', 'gregorian'];
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { useCardStyle } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/layout';
@@ -58,12 +57,6 @@ export function PeriodNavigator({
       />
     </View>
   );
-}
-
-export function BackToTodayButton({ onPress }: { onPress(): void }): ReactElement {
-  const t = useTranslator();
-
-  return <Button isCompact icon="calendar-today" label={t('prayerTimes.backToToday')} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

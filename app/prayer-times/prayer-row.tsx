@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AdhanToggle } from '@/app/alerts/adhan-toggle';
+import { AdhanToggle } from '@/app/prayer-times/adhan-toggle';
 import { PRAYER_ICONS } from '@/components/prayer-icons';
 import { AppText } from '@/components/ui/app-text';
 import { IconBadge } from '@/components/ui/icon-badge';

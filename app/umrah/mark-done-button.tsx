@@ -12,7 +12,7 @@ import { completeStage } from '@/store/umrah/session-thunks';
 import { selectActiveSession } from '@/store/umrah/umrah-selectors';
 
 import { SkippedStagesDialog } from './skipped-stages-dialog';
-import { StartUmrahSheet } from './start-umrah-sheet';
+import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 
 /** Asks first when no session is active, when the count is partial, or when Tahallul would skip a stage. */
 export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {

@@ -11,8 +11,8 @@ import { getSourceLabel } from '@/lib/content/sources';
 import { getStageContent } from '@/lib/content/umrah-content';
 import type { Stage } from '@/lib/umrah/stage';
 
-import { GuidanceList } from './guidance-list';
 import { GuideLinks } from './guide-links';
+import { GuidanceList } from '@/components/umrah/guidance-list';
 
 export function StageSections({ stage }: { stage: Stage }): ReactElement {
   const t = useTranslator();

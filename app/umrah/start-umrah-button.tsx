@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Button, type ButtonVariant } from '@/components/ui/button';
+import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 import { useAppDispatch, useAppSelector, useSetting } from '@/hooks/use-store';
 import { startUmrah } from '@/store/umrah/session-thunks';
 import { selectHasEndedUnfinished } from '@/store/umrah/umrah-selectors';
-
-import { StartUmrahSheet } from './start-umrah-sheet';
 
 type StartUmrahButtonProps = { label: string; variant?: ButtonVariant };
 
