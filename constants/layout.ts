@@ -4,4 +4,6 @@ export const RADIUS = { iconButton: 14, button: 16, card: 20, hero: 28, pill: 99
 
 export const MIN_TOUCH_SIZE = 48;
 
+export const DISABLED_OPACITY = 0.45;
+
 export const PRESS_SPRING = { damping: 18, stiffness: 240, mass: 0.7 } as const;

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { RADIUS } from '@/constants/layout';
 import { useLanguage, useTheme } from '@/hooks/use-appearance';
 import { getCityAreaName, getLocalizedName } from '@/lib/location/cities';
 import type { CityItem } from '@/lib/location/list-picker-items';
 
 import { useChosenCity } from './use-chosen-city';
+import { Divider } from '@/components/ui/divider';
 
 type CityRowProps = CityItem & { onSelect(cityId: string): void };
 
@@ -33,7 +34,7 @@ export function CityRow({
         isLastInGroup && styles.lastSlice,
       ]}
     >
-      {!isFirstInGroup && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+      {!isFirstInGroup && <Divider />}
       <ListRow
         testID="city-row"
         title={getLocalizedName(city, language)}
@@ -54,5 +55,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  divider: { height: 1, marginHorizontal: SPACING.lg },
 });

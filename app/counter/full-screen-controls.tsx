@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { DISABLED_OPACITY, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme, useTranslator } from '@/hooks/use-appearance';
 
 import { HoldTarget } from './hold-target';
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.button,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

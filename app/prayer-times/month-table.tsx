@@ -10,6 +10,7 @@ import type { TimetableDescription } from '@/lib/prayer-times/describe-timetable
 import { PRAYER_TIME_NAMES } from '@/lib/prayer-times/prayer-day';
 
 import { MonthRow } from './month-row';
+import { Divider } from '@/components/ui/divider';
 
 function ColumnHeadings(): ReactElement {
   const t = useTranslator();
@@ -43,7 +44,6 @@ export function MonthTable({
   today: string;
 }): ReactElement {
   const t = useTranslator();
-  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const scrollRef = useRef<ScrollView>(null);
 
@@ -61,7 +61,7 @@ export function MonthTable({
       <ScrollView ref={scrollRef} contentContainerStyle={styles.rows}>
         {timetable.rows.map((row, rowIndex) => (
           <Fragment key={row.date}>
-            {rowIndex > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+            {rowIndex > 0 && <Divider inset={SPACING.md} />}
             <MonthRow
               row={row}
               isToday={row.date === today}
@@ -90,6 +90,5 @@ const styles = StyleSheet.create({
   },
   heading: { flex: 1 },
   rows: { gap: 2, padding: SPACING.xs },
-  divider: { height: 1, marginHorizontal: SPACING.md },
   legend: { padding: SPACING.xs },
 });

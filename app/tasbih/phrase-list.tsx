@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { Notice } from '@/components/ui/notice';
 import { PressableScale } from '@/components/ui/pressable-scale';
@@ -12,6 +11,7 @@ import { getSpokenPhrase, PRESET_PHRASES } from '@/lib/tasbih/tasbih-phrases';
 import { selectCustomPhrase, selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
 
 import { PhraseText } from './phrase-text';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 
 export function PhraseList({ onChoose }: { onChoose(phrase: string): void }): ReactElement {
   const t = useTranslator();
@@ -38,10 +38,7 @@ export function PhraseList({ onChoose }: { onChoose(phrase: string): void }): Re
               style={styles.row}
             >
               <PhraseText phrase={phrase} showsMeaning />
-              <Icon
-                name={isSelected ? 'check-circle' : 'circle-outline'}
-                color={isSelected ? 'accent' : 'textSecondary'}
-              />
+              <CheckIndicator isChecked={isSelected} />
             </PressableScale>
           );
         })}

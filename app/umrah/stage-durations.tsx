@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
 import { formatDuration } from '@/lib/time/format-duration';
@@ -19,11 +19,7 @@ export function StageDurations({ session }: { session: UmrahSession }): ReactEle
 
     return (
       <View key={stage} accessible style={styles.row}>
-        <Icon
-          name={isDone ? 'check-circle' : 'circle-outline'}
-          size={20}
-          color={isDone ? 'accent' : 'textSecondary'}
-        />
+        <CheckIndicator isChecked={isDone} size={20} />
         <AppText weight="medium">{t(`umrah.stages.${stage}`)}</AppText>
         <AppText color="textSecondary" align="end" style={styles.duration}>
           {isDone

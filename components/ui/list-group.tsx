@@ -2,24 +2,22 @@ import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/use-appearance';
 
 import { useCardStyle } from './card';
 import { SectionTitle } from './section-title';
+import { Divider } from '@/components/ui/divider';
 
 type ListGroupProps = { title?: string; children: ReactNode };
 
 /** A card of rows with a divider between each two direct children. */
 export function ListGroup({ title, children }: ListGroupProps): ReactElement {
-  const { colors } = useTheme();
-
   return (
     <View style={styles.group}>
       {title && <SectionTitle title={title} />}
       <View style={useCardStyle()}>
         {Children.toArray(children).map((row, rowIndex) => (
           <Fragment key={rowIndex}>
-            {rowIndex > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+            {rowIndex > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
@@ -30,5 +28,4 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
-  divider: { height: 1, marginHorizontal: SPACING.lg },
 });

@@ -7,6 +7,7 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { PressableScale, type PressableScaleProps } from './pressable-scale';
 import { ToggleIndicator } from './toggle';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 
 type RowText = { title: string; subtitle?: string; icon?: IconName; isDestructive?: boolean };
 
@@ -74,12 +75,7 @@ export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): 
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      accessory={
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          color={isSelected ? 'accent' : 'textSecondary'}
-        />
-      }
+      accessory={<CheckIndicator isChecked={isSelected} />}
     />
   );
 }

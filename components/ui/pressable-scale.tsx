@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { PRESS_SPRING } from '@/constants/layout';
+import { DISABLED_OPACITY, PRESS_SPRING } from '@/constants/layout';
 import { useAppDispatch } from '@/hooks/use-store';
 import { triggerHaptic } from '@/store/device/device-thunks';
 
@@ -52,5 +52,5 @@ export function PressableScale({
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });
