@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { PressableCard } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconBadge } from '@/components/ui/icon-badge';
@@ -12,6 +10,7 @@ import type { AdhkarWindow } from '@/lib/adhkar/adhkar-window';
 import { useAdhkarPeriod } from './use-adhkar-period';
 import { useWindowProgress } from './use-window-progress';
 import { WINDOW_ROUTES } from './window-routes';
+import { CardHeading } from '@/components/ui/card-heading';
 
 const WINDOW_ICONS: Record<AdhkarWindow, IconName> = { morning: 'weather-sunny', evening: 'weather-night' };
 
@@ -29,20 +28,13 @@ export function AdhkarShortcut(): ReactElement {
   }
 
   return (
-    <PressableCard aria-label={`${title}. ${status}`} onPress={openWindow} style={styles.card}>
-      <IconBadge icon={isFinished ? 'check' : WINDOW_ICONS[window]} />
-      <View style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {status}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" color="textSecondary" />
+    <PressableCard aria-label={`${title}. ${status}`} onPress={openWindow}>
+      <CardHeading
+        badge={<IconBadge icon={isFinished ? 'check' : WINDOW_ICONS[window]} />}
+        title={title}
+        subtitle={status}
+        accessory={<Icon name="chevron-right" color="textSecondary" />}
+      />
     </PressableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
-});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CardHeading } from '@/components/ui/card-heading';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
@@ -24,16 +24,12 @@ export function AlertPermissionCard(): ReactElement | null {
   if (permission !== 'undetermined' || isOfferDismissed) return null;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <IconBadge icon="bell-ring-outline" />
-        <View style={styles.texts}>
-          <AppText variant="label">{t('alerts.offer.title')}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('alerts.offer.message')}
-          </AppText>
-        </View>
-      </View>
+    <Card>
+      <CardHeading
+        badge={<IconBadge icon="bell-ring-outline" />}
+        title={t('alerts.offer.title')}
+        subtitle={t('alerts.offer.message')}
+      />
       <View style={styles.actions}>
         <Button
           label={t('alerts.allow')}
@@ -55,9 +51,6 @@ export function AlertPermissionCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });

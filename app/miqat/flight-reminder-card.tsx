@@ -22,7 +22,7 @@ export function FlightReminderCard(): ReactElement {
   const isActive = landingAtMs !== null && landingAtMs > nowMs;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.heading}>
         <IconBadge icon="airplane-landing" />
         <View style={styles.texts}>
@@ -42,7 +42,6 @@ export function FlightReminderCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
 });
