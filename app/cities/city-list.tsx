@@ -1,18 +1,18 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SPACING } from '@/constants/layout';
 import { useLanguage, useTranslator } from '@/hooks/use-appearance';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { getLocalizedName } from '@/lib/location/cities';
 import { listPickerItems, type PickerItem } from '@/lib/location/list-picker-items';
 
 import { CityRow } from './city-row';
 import { CityShortcuts } from './city-shortcuts';
 import { GpsOption } from './gps-option';
+import { SearchResultList } from '@/components/ui/search-result-list';
 
 type CityListProps = { query: string; onSelectCity(cityId: string): void; onLocated(): void };
 
@@ -23,12 +23,9 @@ function getItemKey(item: PickerItem): string {
 export function CityList({ query, onSelectCity, onLocated }: CityListProps): ReactElement {
   const t = useTranslator();
   const language = useLanguage();
-  const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<PickerItem>>(null);
   const items = useMemo(() => listPickerItems(query), [query]);
   const isGroupedByRegion = items[0]?.type === 'region';
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   function renderItem({ item }: { item: PickerItem }): ReactElement {
     if (item.type === 'city') return <CityRow {...item} onSelect={onSelectCity} />;
@@ -40,17 +37,12 @@ export function CityList({ query, onSelectCity, onLocated }: CityListProps): Rea
   }
 
   return (
-    <FlashList
+    <SearchResultList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Otherwise the list follows a row that moves down when the results change.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
       ListHeaderComponent={
         isGroupedByRegion ? (
           <View style={styles.options}>

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -7,21 +7,18 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-appearance';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 import type { RulingGroup, RulingRow } from '@/lib/content/prohibitions';
 
 import { GroupShortcuts } from './group-shortcuts';
 import { RulingCard } from './ruling-card';
+import { SearchResultList } from '@/components/ui/search-result-list';
 
 type RulingListProps = { rows: RulingRow[]; onClearSearch(): void };
 
 export function RulingList({ rows, onClearSearch }: RulingListProps): ReactElement {
   const t = useTranslator();
-  const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<RulingRow>>(null);
   const isGrouped = rows[0]?.type === 'heading';
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [rows]);
 
   function scrollToGroup(group: RulingGroup): void {
     const index = rows.findIndex((row) => row.type === 'heading' && row.group === group);
@@ -43,17 +40,12 @@ export function RulingList({ rows, onClearSearch }: RulingListProps): ReactEleme
   }
 
   return (
-    <FlashList
+    <SearchResultList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (row.type === 'ruling' ? row.ruling.id : `heading-${row.group}`)}
       getItemType={(row) => row.type}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Otherwise the list follows a row that moves down when the results change.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
       ListHeaderComponent={
         <View style={styles.header}>
           {isGrouped && <GroupShortcuts onSelect={scrollToGroup} />}
