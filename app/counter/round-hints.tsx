@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StageIllustration } from '@/components/illustrations/stage-illustration';
+import { CompactSaiPlan } from '@/components/illustrations/compact-sai-plan';
 import { SupplicationCard } from '@/components/recitation/supplication-card';
 import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
@@ -38,7 +38,7 @@ export function RoundHints({ counterId, round }: { counterId: CounterId; round: 
           {t(`counter.firstRoundHelp.${getCounterStage(counterId)}`)}
         </AppText>
       )}
-      {counterId === 'sai' && <StageIllustration stage="sai" saiDirection={getSaiDirection(round)} />}
+      {counterId === 'sai' && <CompactSaiPlan direction={getSaiDirection(round)} />}
       {sunnahs.length > 0 && (
         <View style={styles.chips}>
           {sunnahs.map((sunnah) => (
