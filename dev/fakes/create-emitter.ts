@@ -1,6 +1,7 @@
 export type Emitter<Value> = {
   subscribe(listener: (value: Value) => void): () => void;
   emit(value: Value): void;
+  countListeners(): number;
 };
 
 export function createEmitter<Value>(): Emitter<Value> {
@@ -12,5 +13,6 @@ export function createEmitter<Value>(): Emitter<Value> {
       return () => void listeners.delete(listener);
     },
     emit: (value) => listeners.forEach((listener) => listener(value)),
+    countListeners: () => listeners.size,
   };
 }

@@ -1,3 +1,4 @@
+import { createEmitter } from '@/dev/fakes/create-emitter';
 import type { AlertChannel } from '@/lib/alerts/alert';
 import {
   IOS_PENDING_ALERT_LIMIT,
@@ -5,6 +6,7 @@ import {
   type AlertPermission,
   type AlertScheduler,
 } from '@/services/alert-scheduler/alert-scheduler';
+import type { Clock } from '@/services/clock/clock';
 
 interface FakeAlert extends AlertOptions {
   id: string;
@@ -34,14 +36,11 @@ function parsePermission(parameter: string | null): AlertPermission {
 }
 
 /** `parameter` is the `alerts=` query value: granted, denied, undetermined or throw. */
-export function createFakeAlertScheduler(
-  parameter: string | null,
-  clock: { now(): number },
-): FakeAlertScheduler {
+export function createFakeAlertScheduler(parameter: string | null, clock: Clock): FakeAlertScheduler {
   let pendingAlerts: FakeAlert[] = [];
   let launchLink: string | null = null;
   const deliveredAlerts: FakeAlert[] = [];
-  const linkListeners = new Set<(linkPath: string) => void>();
+  const linkPaths = createEmitter<string>();
 
   function deliverDueAlerts(): void {
     const nowMs = clock.now();
@@ -108,14 +107,11 @@ export function createFakeAlertScheduler(
       return linkPath;
     },
 
-    subscribeToLinks(listener) {
-      linkListeners.add(listener);
-      return () => linkListeners.delete(listener);
-    },
+    subscribeToLinks: linkPaths.subscribe,
 
     tapAlert({ linkPath }) {
-      if (linkListeners.size === 0) launchLink = linkPath;
-      linkListeners.forEach((listener) => listener(linkPath));
+      if (linkPaths.countListeners() === 0) launchLink = linkPath;
+      linkPaths.emit(linkPath);
     },
   };
 

@@ -1,3 +1,4 @@
+import { createEmitter } from '@/dev/fakes/create-emitter';
 import type { CompassReading } from '@/lib/qibla/compass-reading';
 import type { Compass } from '@/services/compass/compass';
 
@@ -20,12 +21,12 @@ function parseInitialReading(parameter: string | null): CompassReading {
 
 /** `parameter` is a magnetic heading in degrees, "none" or "low-accuracy"; null faces magnetic north. */
 export function createFakeCompass(parameter: string | null): FakeCompass {
-  const listeners = new Set<(reading: CompassReading) => void>();
+  const readings = createEmitter<CompassReading>();
   let latestReading = parseInitialReading(parameter);
 
   return {
     get subscriberCount() {
-      return listeners.size;
+      return readings.countListeners();
     },
 
     async isAvailable() {
@@ -33,14 +34,13 @@ export function createFakeCompass(parameter: string | null): FakeCompass {
     },
 
     subscribe(_expectedFieldMicrotesla, listener) {
-      listeners.add(listener);
       listener(latestReading);
-      return () => void listeners.delete(listener);
+      return readings.subscribe(listener);
     },
 
     emitReading(reading) {
       latestReading = reading;
-      listeners.forEach((listener) => listener(reading));
+      readings.emit(reading);
     },
   };
 }
