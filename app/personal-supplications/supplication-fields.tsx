@@ -8,10 +8,10 @@ import {
   countCharacters,
   countExcessCharacters,
   type DraftField,
-  isBlank,
   MAX_LENGTHS,
   type SupplicationDraft,
 } from '@/lib/personal-supplications/personal-supplication';
+import { isBlank } from '@/lib/text/normalize-characters';
 
 type SupplicationFieldsProps = {
   draft: SupplicationDraft;

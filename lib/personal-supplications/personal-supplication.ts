@@ -1,5 +1,7 @@
 import { type InferOutput, nonEmpty, nullable, number, object, pipe, string } from 'valibot';
 
+import { isBlank } from '@/lib/text/normalize-characters';
+
 export const personalSupplicationSchema = object({
   id: pipe(string(), nonEmpty()),
   text: pipe(string(), nonEmpty()),
@@ -23,13 +25,6 @@ export type SupplicationDraft = InferOutput<typeof supplicationDraftSchema>;
 export const MAX_LENGTHS = { text: 2000, personName: 60 } as const;
 
 export type DraftField = keyof typeof MAX_LENGTHS;
-
-// Pasted messages often carry zero-width spaces and direction marks, which `trim` keeps.
-const VISIBLE_CHARACTER = /[^\s\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/;
-
-export function isBlank(input: string): boolean {
-  return !VISIBLE_CHARACTER.test(input);
-}
 
 export function trimInput(input: string): string {
   return isBlank(input) ? '' : input.trim();

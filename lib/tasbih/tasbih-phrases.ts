@@ -1,5 +1,6 @@
 import presets from '@/data/adhkar/tasbih-phrases.json';
 import type { Language } from '@/lib/text/language';
+import { isBlank } from '@/lib/text/normalize-characters';
 
 export interface PresetPhrase {
   textAr: string;
@@ -21,8 +22,7 @@ export function findPresetPhrase(phrase: string): PresetPhrase | undefined {
 /** Collapses whitespace and otherwise keeps `text` as typed. */
 export function parseCustomPhrase(text: string): PhraseParseResult {
   const phrase = text.trim().replace(/\s+/g, ' ');
-  // Arabic keyboards and pasted text add direction marks and joiners, which are invisible by themselves.
-  if (/^[\s\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]*$/.test(phrase)) return { error: 'empty' };
+  if (isBlank(phrase)) return { error: 'empty' };
   if ([...phrase].length > MAX_PHRASE_LENGTH) return { error: 'tooLong' };
   return { phrase };
 }

@@ -11,3 +11,8 @@ export function normalizeCharacters(text: string): string {
     .replace(FORMAT_CHARACTERS, '')
     .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
+
+/** Tells whether `text` has only whitespace and format characters. `trim` alone keeps the latter. */
+export function isBlank(text: string): boolean {
+  return text.replace(FORMAT_CHARACTERS, '').trim() === '';
+}
