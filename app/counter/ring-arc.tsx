@@ -3,7 +3,7 @@ import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-n
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-appearance';
-import { toRadians } from '@/lib/math/angles';
+import { getCirclePoint, toRadians } from '@/lib/math/angles';
 import { ROUNDS_PER_RITE } from '@/lib/umrah/round-logs';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -19,7 +19,8 @@ const ARC_LENGTH = RADIUS * toRadians(SECTOR_DEGREES - GAP_DEGREES);
 
 /** `degrees` runs anticlockwise from the top, the direction of Tawaf, in both languages. */
 function formatPoint(degrees: number): string {
-  return `${-RADIUS * Math.sin(toRadians(degrees))} ${-RADIUS * Math.cos(toRadians(degrees))}`;
+  const { x, y } = getCirclePoint(RADIUS, -degrees);
+  return `${x} ${y}`;
 }
 
 function createArcPath(round: number): string {

@@ -5,7 +5,7 @@ import { Drawing } from '@/components/illustrations/drawing';
 import { ILLUSTRATION_COLORS } from '@/components/illustrations/illustration-colors';
 import { NumberBadge } from '@/components/illustrations/number-badge';
 import { useTheme } from '@/hooks/use-appearance';
-import { toRadians } from '@/lib/math/angles';
+import { getCirclePoint } from '@/lib/math/angles';
 import { MIQAT_CONTENT } from '@/lib/miqat/miqat-content';
 
 const SIZE = 220;
@@ -21,8 +21,7 @@ export function MiqatDiagram(): ReactElement {
         <Circle r={MARKER_RADIUS} fill={colors.accentSurface} stroke={colors.accent} strokeWidth={1} />
         <Circle r={MARKER_RADIUS * 0.62} fill={colors.accentSurface} />
         {MIQAT_CONTENT.miqats.map(({ id, bearingFromMakkahDegrees }, index) => {
-          const x = MARKER_RADIUS * Math.sin(toRadians(bearingFromMakkahDegrees));
-          const y = -MARKER_RADIUS * Math.cos(toRadians(bearingFromMakkahDegrees));
+          const { x, y } = getCirclePoint(MARKER_RADIUS, bearingFromMakkahDegrees);
           return (
             <G key={id}>
               <Line

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-appearance';
-import { toRadians } from '@/lib/math/angles';
+import { getCirclePoint } from '@/lib/math/angles';
 
 /** The drawings are `DIAL_VIEW_SIZE` units wide, with the origin at the centre. */
 export const DIAL_VIEW_SIZE = 210;
@@ -21,8 +21,7 @@ const STAR_SQUARE = {
 
 function createTickPath(stepDegrees: number, length: number): string {
   return Array.from({ length: 360 / stepDegrees }, (_, index) => {
-    const x = Math.sin(toRadians(index * stepDegrees));
-    const y = -Math.cos(toRadians(index * stepDegrees));
+    const { x, y } = getCirclePoint(1, index * stepDegrees);
     const formatPoint = (radius: number): string => `${(x * radius).toFixed(2)} ${(y * radius).toFixed(2)}`;
     return `M${formatPoint(TICK_RADIUS)}L${formatPoint(TICK_RADIUS - length)}`;
   }).join('');

@@ -1,4 +1,4 @@
-import { toRadians } from '@/lib/math/angles';
+import { getCirclePoint } from '@/lib/math/angles';
 
 /** One SVG path, in the coordinates of `BRAND_VIEW_BOX`. */
 export interface BrandShape {
@@ -37,8 +37,8 @@ function formatPoint(x: number, y: number): string {
 }
 
 function getRingPoint(degreesFromTop: number): string {
-  const radians = toRadians(degreesFromTop);
-  return formatPoint(-SEGMENT_RADIUS * Math.sin(radians), -SEGMENT_RADIUS * Math.cos(radians));
+  const { x, y } = getCirclePoint(SEGMENT_RADIUS, -degreesFromTop);
+  return formatPoint(x, y);
 }
 
 /** The segments run anticlockwise, as Tawaf does, and the seventh, at the top, is gold. */

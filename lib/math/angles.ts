@@ -12,3 +12,9 @@ export function toDegrees(radians: number): number {
 export function normalizeDegrees(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
+
+/** Returns the point at `degrees` clockwise from the top of a circle around the origin, with y growing downwards. */
+export function getCirclePoint(radius: number, degrees: number): { x: number; y: number } {
+  const radians = toRadians(degrees);
+  return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
+}
