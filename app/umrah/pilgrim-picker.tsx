@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useSetting } from '@/hooks/use-store';
+import { PILGRIMS } from '@/lib/content/audience';
 import { settingsChanged } from '@/store/settings/settings-slice';
-
-const PILGRIMS = ['man', 'woman', 'both'] as const;
 
 export function PilgrimPicker(): ReactElement {
   const t = useTranslator();

@@ -2,8 +2,10 @@ export const AUDIENCES = ['everyone', 'men', 'women'] as const;
 
 export type Audience = (typeof AUDIENCES)[number];
 
+export const PILGRIMS = ['man', 'woman', 'both'] as const;
+
 /** The `pilgrim` setting: null until the user has answered. */
-type PilgrimSetting = 'man' | 'woman' | 'both' | null;
+type PilgrimSetting = (typeof PILGRIMS)[number] | null;
 
 const HIDDEN_AUDIENCES = { man: 'women', woman: 'men', both: null } as const;
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import situationData from '@/data/umrah/situations.json';
-import { STAGES, type CountedStage, type CounterId } from '@/lib/umrah/stage';
+import { getCounterStage, STAGES, type CounterId } from '@/lib/umrah/stage';
 
 import { localizedTextSchema } from './guidance';
 
@@ -24,8 +24,7 @@ export type CountAction = NonNullable<Situation['action']>;
 const SITUATIONS = v.parse(v.array(situationSchema), situationData);
 
 function isRelevantToCounter(situation: Situation, counterId: CounterId): boolean {
-  const stage: CountedStage = counterId === 'sai' ? 'sai' : 'tawaf';
-  return situation.stages.includes(stage);
+  return situation.stages.includes(getCounterStage(counterId));
 }
 
 /** Returns every situation; with `counterId`, those that arise at that counter come first. */

@@ -5,11 +5,11 @@ import type { City } from './cities';
 import { findNearestCity } from './find-nearest-city';
 import { resolveTimeZone } from './resolve-time-zone';
 
-export type LocationMode = 'gps' | 'city';
+export const LOCATION_MODES = ['gps', 'city'] as const;
 
 /** The stored location. `lat`, `lng` and `tz` are null until the first fix or city choice. */
 export interface LocationSettings {
-  locationMode: LocationMode;
+  locationMode: (typeof LOCATION_MODES)[number];
   /** The chosen city, or in GPS mode the city nearest to the latest fix. */
   cityId: string | null;
   lat: number | null;

@@ -1,6 +1,8 @@
 import { toIsoDate } from './civil-date';
 import { MS_PER_DAY, MS_PER_MINUTE } from './units';
 
+export const SAUDI_TIME_ZONE = 'Asia/Riyadh';
+
 /** Constructing a formatter is slow on Android, so the returned function keeps one per zone. */
 function createFormatterLookup(options: Intl.DateTimeFormatOptions): (tz: string) => Intl.DateTimeFormat {
   const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

@@ -1,12 +1,10 @@
 import { convertToHijri } from '@/lib/hijri/convert-to-hijri';
 import { formatGregorianDate, formatHijriDate } from '@/lib/time/format-date';
-import { getCivilDate } from '@/lib/time/time-zone';
+import { getCivilDate, SAUDI_TIME_ZONE } from '@/lib/time/time-zone';
 import type { Translator } from '@/locales/get-translator';
 
 import type { Stage } from './stage';
 import type { UmrahSession } from './umrah-session';
-
-const MAKKAH_TIME_ZONE = 'Asia/Riyadh';
 
 export function formatStageList(stages: Stage[], t: Translator): string {
   return stages.map((stage) => t(`umrah.stages.${stage}`)).join(t('umrah.listSeparator'));
@@ -20,6 +18,6 @@ export function formatSessionDates(
   session: UmrahSession,
   t: Translator,
 ): { hijri: string; gregorian: string } {
-  const isoDate = getCivilDate(MAKKAH_TIME_ZONE, Date.parse(session.doneAt.tahallul ?? session.startedAt));
+  const isoDate = getCivilDate(SAUDI_TIME_ZONE, Date.parse(session.doneAt.tahallul ?? session.startedAt));
   return { hijri: formatHijriDate(convertToHijri(isoDate), t), gregorian: formatGregorianDate(isoDate, t) };
 }

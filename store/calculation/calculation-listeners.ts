@@ -1,5 +1,5 @@
 import { areDefaultOptions } from '@/lib/prayer-times/calculation-options';
-import { SAUDI_TIME_ZONE } from '@/lib/prayer-times/timetable-convention';
+import { SAUDI_TIME_ZONE } from '@/lib/time/time-zone';
 import { selectActiveLocation } from '@/store/location/location-selectors';
 import type { RootState } from '@/store/root-reducer';
 import type { AppStartListening } from '@/store/store-types';

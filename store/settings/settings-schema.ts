@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { PILGRIMS } from '@/lib/content/audience';
+import { LOCATION_MODES } from '@/lib/location/location-settings';
 import { LANGUAGES } from '@/lib/text/language';
 import { isTimeZone } from '@/lib/time/is-time-zone';
 
@@ -8,7 +10,7 @@ export const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
 export const PRE_REMINDER_MINUTES = [0, 5, 10, 15] as const;
 
 export const settingsSchema = v.object({
-  locationMode: v.picklist(['gps', 'city']),
+  locationMode: v.picklist(LOCATION_MODES),
   cityId: v.nullable(v.string()),
   // lat, lng and tz are null until the first location is set.
   lat: v.nullable(v.pipe(v.number(), v.minValue(-90), v.maxValue(90))),
@@ -20,7 +22,7 @@ export const settingsSchema = v.object({
   haptics: v.boolean(),
   adhkarReminders: v.boolean(),
   preReminderMin: v.picklist(PRE_REMINDER_MINUTES),
-  pilgrim: v.nullable(v.picklist(['man', 'woman', 'both'])),
+  pilgrim: v.nullable(v.picklist(PILGRIMS)),
   isOnboardingComplete: v.boolean(),
 });
 
