@@ -56,7 +56,7 @@ export function AdhkarCounter({
         icon={isFinished ? 'check' : 'gesture-tap'}
         hasPressHaptic={false}
         onPress={handleCount}
-        style={styles.chip}
+        style={styles.increment}
       />
       <IconButton
         icon="undo"
@@ -71,6 +71,6 @@ export function AdhkarCounter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  chip: { flex: 1, minHeight: COUNTER_HEIGHT, borderRadius: RADIUS.pill },
+  increment: { flex: 1, minHeight: COUNTER_HEIGHT, borderRadius: RADIUS.pill },
   undo: { width: COUNTER_HEIGHT, height: COUNTER_HEIGHT, borderRadius: RADIUS.pill },
 });

@@ -21,10 +21,10 @@ export function ResetButton({
   const t = useTranslator();
   const dispatch = useAppDispatch();
   const cardStyle = useCardStyle();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmReset(): void {
-    setConfirming(false);
+    setIsConfirming(false);
     dispatch(resetRounds(counterId));
   }
 
@@ -33,7 +33,7 @@ export function ResetButton({
       <PressableScale
         aria-label={t('common.reset')}
         disabled={roundCount === 0}
-        onPress={() => setConfirming(true)}
+        onPress={() => setIsConfirming(true)}
         style={[cardStyle, styles.button]}
       >
         {/* The label does not scale, which leaves the header's title its room on a narrow screen. */}
@@ -49,7 +49,7 @@ export function ResetButton({
           confirmLabel={t('counter.reset.confirm')}
           cancelLabel={t('counter.reset.cancel')}
           onConfirm={confirmReset}
-          onCancel={() => setConfirming(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -26,7 +26,7 @@ export function FlightTimeForm(): ReactElement {
     minutes: error === 'invalidMinutes' ? t('miqat.flight.errors.invalidMinutes', FLIGHT_MINUTE_RANGE) : null,
   };
 
-  function submit(): void {
+  function handleSubmit(): void {
     const result = parseFlightTime(texts.hours, texts.minutes);
     if ('error' in result) setError(result.error);
     else void dispatch(startFlightReminder(result.durationMs));
@@ -48,7 +48,7 @@ export function FlightTimeForm(): ReactElement {
                 setTexts({ ...texts, [unit]: text });
                 setError(null);
               }}
-              onSubmitEditing={submit}
+              onSubmitEditing={handleSubmit}
             />
           </View>
         ))}
@@ -58,7 +58,7 @@ export function FlightTimeForm(): ReactElement {
           {t('miqat.flight.errors.missingTime')}
         </AppText>
       )}
-      <Button label={t('miqat.flight.start')} icon="bell-plus-outline" onPress={submit} />
+      <Button label={t('miqat.flight.start')} icon="bell-plus-outline" onPress={handleSubmit} />
     </View>
   );
 }

@@ -15,14 +15,14 @@ export function StartUmrahButton({ label, variant }: StartUmrahButtonProps): Rea
   const dispatch = useAppDispatch();
   const pilgrim = useSetting('pilgrim');
   const hasEndedUnfinished = useAppSelector(selectHasEndedUnfinished);
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openIhram(): void {
     navigation.navigate('StageDetail', { stage: 'ihram' });
   }
 
   function handlePress(): void {
-    if (pilgrim === null || hasEndedUnfinished) return setSheetOpen(true);
+    if (pilgrim === null || hasEndedUnfinished) return setIsSheetOpen(true);
     dispatch(startUmrah());
     openIhram();
   }
@@ -30,7 +30,7 @@ export function StartUmrahButton({ label, variant }: StartUmrahButtonProps): Rea
   return (
     <>
       <Button testID="start-umrah" label={label} variant={variant} onPress={handlePress} />
-      {isSheetOpen && <StartUmrahSheet onStarted={openIhram} onClose={() => setSheetOpen(false)} />}
+      {isSheetOpen && <StartUmrahSheet onStarted={openIhram} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

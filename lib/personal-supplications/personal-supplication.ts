@@ -1,26 +1,26 @@
-import { type InferOutput, nonEmpty, nullable, number, object, pipe, string } from 'valibot';
+import * as v from 'valibot';
 
 import { isBlank } from '@/lib/text/normalize-characters';
 
-export const personalSupplicationSchema = object({
-  id: pipe(string(), nonEmpty()),
-  text: pipe(string(), nonEmpty()),
+export const personalSupplicationSchema = v.object({
+  id: v.pipe(v.string(), v.nonEmpty()),
+  text: v.pipe(v.string(), v.nonEmpty()),
   /** Whom the supplication is for. Empty when the user gave no name. */
-  personName: string(),
-  createdAtMs: number(),
+  personName: v.string(),
+  createdAtMs: v.number(),
 });
 
-export type PersonalSupplication = InferOutput<typeof personalSupplicationSchema>;
+export type PersonalSupplication = v.InferOutput<typeof personalSupplicationSchema>;
 
-export const supplicationDraftSchema = object({
+export const supplicationDraftSchema = v.object({
   /** The supplication that is being edited, or null for a new one. */
-  original: nullable(personalSupplicationSchema),
-  text: string(),
-  personName: string(),
+  original: v.nullable(personalSupplicationSchema),
+  text: v.string(),
+  personName: v.string(),
 });
 
 /** The editor's content, exactly as typed. */
-export type SupplicationDraft = InferOutput<typeof supplicationDraftSchema>;
+export type SupplicationDraft = v.InferOutput<typeof supplicationDraftSchema>;
 
 export const MAX_LENGTHS = { text: 2000, personName: 60 } as const;
 

@@ -8,7 +8,7 @@ export const ROUND_NUMBERS = Array.from({ length: ROUNDS_PER_RITE }, (_, index) 
 
 const RAPID_COUNT_INTERVAL_MS = 10_000;
 
-export const timestampSchema = v.pipe(
+export const hijriRangeTimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check(
@@ -22,7 +22,7 @@ export const timestampSchema = v.pipe(
 const roundLogSchema = v.object({
   id: v.string(),
   round: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(ROUNDS_PER_RITE)),
-  at: timestampSchema,
+  at: hijriRangeTimestampSchema,
   undone: v.boolean(),
 });
 

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import {
   appendRound,
   countRounds,
-  timestampSchema,
+  hijriRangeTimestampSchema,
   markAllRoundsUndone,
   markLastRoundUndone,
   ROUNDS_PER_RITE,
@@ -13,12 +13,12 @@ import {
 } from './round-logs';
 import { isCountedStage, type CountedStage, type Stage } from './stage';
 
-const nullableTimestampSchema = v.nullable(timestampSchema);
+const nullableTimestampSchema = v.nullable(hijriRangeTimestampSchema);
 
 /** A session contains its stage progress and round logs, so that any change is one atomic write. */
 export const umrahSessionSchema = v.object({
   id: v.string(),
-  startedAt: timestampSchema,
+  startedAt: hijriRangeTimestampSchema,
   endedAt: nullableTimestampSchema,
   status: v.picklist(['active', 'completed', 'abandoned']),
   doneAt: v.object({
