@@ -1,4 +1,4 @@
-export type ThemeColors = {
+type ThemeColors = {
   text: string;
   textSecondary: string;
   accent: string;

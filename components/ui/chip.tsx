@@ -13,16 +13,15 @@ type ChipProps = {
   icon?: IconName;
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 /** A small pill that states something. It is not a control. */
-export function Chip({ label, icon, tone = 'accent', style, testID }: ChipProps): ReactElement {
+export function Chip({ label, icon, tone = 'accent', style }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { content, surface } = TONE_COLORS[tone];
 
   return (
-    <View testID={testID} style={[styles.chip, { backgroundColor: colors[surface] }, style]}>
+    <View style={[styles.chip, { backgroundColor: colors[surface] }, style]}>
       {icon && <Icon name={icon} size={16} color={content} />}
       <AppText variant="caption" weight="medium" color={content} style={styles.label}>
         {label}

@@ -66,7 +66,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   );
 }
 
-type RadioRowProps = RowText & { isSelected: boolean; onSelect(): void; testID?: string };
+type RadioRowProps = RowText & { isSelected: boolean; onSelect(): void };
 
 export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): ReactElement {
   return (

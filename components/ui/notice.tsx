@@ -16,7 +16,6 @@ type NoticeProps = {
   icon?: IconName;
   tone?: Tone;
   actions?: readonly LabeledAction[];
-  testID?: string;
 };
 
 /** An inline message that blocks nothing. */
@@ -26,16 +25,12 @@ export function Notice({
   icon = 'information-outline',
   tone = 'neutral',
   actions = [],
-  testID,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { content, surface } = TONE_COLORS[tone];
 
   return (
-    <View
-      testID={testID}
-      style={[styles.notice, { backgroundColor: colors[surface], borderColor: colors.border }]}
-    >
+    <View style={[styles.notice, { backgroundColor: colors[surface], borderColor: colors.border }]}>
       <View style={styles.row}>
         <Icon name={icon} size={22} color={content} />
         <View style={styles.texts}>

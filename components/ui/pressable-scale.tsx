@@ -10,7 +10,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.97;
 
-export type PressableScaleProps = Omit<PressableProps, 'style' | 'children'> & {
+export type PressableScaleProps = Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> & {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** False for a control whose action triggers a haptic event of its own. */
@@ -21,8 +21,7 @@ export type PressableScaleProps = Omit<PressableProps, 'style' | 'children'> & {
 export function PressableScale({
   hasPressHaptic = true,
   onPress,
-  onPressIn,
-  onPressOut,
+
   style,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
@@ -35,14 +34,8 @@ export function PressableScale({
       role="button"
       {...pressableProps}
       style={[style, pressableProps.disabled && styles.disabled, animatedStyle]}
-      onPressIn={(event) => {
-        scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING));
-        onPressIn?.(event);
-      }}
-      onPressOut={(event) => {
-        scale.set(withSpring(1, PRESS_SPRING));
-        onPressOut?.(event);
-      }}
+      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
+      onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
       onPress={(event) => {
         if (hasPressHaptic) dispatch(triggerHaptic('press'));
         onPress?.(event);

@@ -17,14 +17,13 @@ type SheetProps = {
   children: ReactNode;
   /** Stays visible under the content. */
   footer?: ReactNode;
-  testID?: string;
 };
 
 /**
  * A bottom sheet, open while it is mounted. iOS presents one modal per parent, so a dialog that opens from a
  * sheet must be rendered among that sheet's children.
  */
-export function Sheet({ title, onClose, children, footer, testID }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const t = useTranslator();
   const { colors, scheme } = useTheme();
   const direction = useDirection();
@@ -50,7 +49,6 @@ export function Sheet({ title, onClose, children, footer, testID }: SheetProps):
         style={[styles.container, { direction, paddingTop: insets.top + SPACING.xl }]}
       >
         <View
-          testID={testID}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { TimeSettings } from '@/services/system-settings/system-settings';
 
-export type DeviceState = TimeSettings & { isInForeground: boolean };
+type DeviceState = TimeSettings & { isInForeground: boolean };
 
 const initialState: DeviceState = { timeZone: 'UTC', uses24HourClock: false, isInForeground: false };
 

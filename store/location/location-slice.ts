@@ -4,7 +4,7 @@ import type { PositionFailure, PositionFix } from '@/services/location/location'
 import { settingsChanged } from '@/store/settings/settings-slice';
 
 /** The state of GPS reads, which is not persisted. The location itself is in the settings. */
-export interface LocationState {
+interface LocationState {
   /** Only the result of this request may change the location. */
   pendingRequestId: string | null;
   /** Why the latest read gave no fix. */

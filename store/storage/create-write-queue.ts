@@ -4,7 +4,7 @@ export const RETRY_DELAY_MS = 1000;
 export const SLOW_WRITE_THRESHOLD_MS = 1500;
 
 /** A `text` of null removes the key. */
-export type Write = { key: string; text: string | null };
+type Write = { key: string; text: string | null };
 
 export type WriteQueue = {
   enqueue(write: Write): void;
