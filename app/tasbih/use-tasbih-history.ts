@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import type { TasbihSession } from '@/lib/tasbih/tasbih-session';
 import {
   deletePastTasbihSession,
-  loadTasbihHistory,
+  readTasbihHistory,
   savePastTasbihSession,
 } from '@/store/tasbih/tasbih-history-thunks';
 
@@ -23,7 +23,7 @@ type TasbihHistory = {
 /** Reads the history once. A deletion hides its row instead of reading every session again. */
 export function useTasbihHistory(): TasbihHistory {
   const dispatch = useAppDispatch();
-  const { result, reload } = useAsyncResult(useCallback(() => dispatch(loadTasbihHistory()), [dispatch]));
+  const { result, reload } = useAsyncResult(useCallback(() => dispatch(readTasbihHistory()), [dispatch]));
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
   const [lastDeleted, setLastDeleted] = useState<TasbihSession | null>(null);
 

@@ -15,7 +15,7 @@ export function deletePastTasbihSession(sessionId: string): AppThunk {
 }
 
 /** Resolves to the past sessions, newest first. */
-export function loadTasbihHistory(): AppThunk<Promise<TasbihSession[]>> {
+export function readTasbihHistory(): AppThunk<Promise<TasbihSession[]>> {
   return async (_dispatch, getState, { recordStore }) => {
     const sessions = await recordStore.readCollection(HISTORY_KEY_PREFIX, tasbihSessionSchema);
     // A kill between the two writes of a reset leaves the current session under both keys.

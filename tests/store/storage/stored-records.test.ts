@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readSupplications } from '@/store/personal-supplications/personal-supplication-thunks';
 import { settingsChanged } from '@/store/settings/settings-slice';
 import { PERSISTED_RECORDS } from '@/store/storage/persisted-records';
-import { loadTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
+import { readTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
 import { readUmrahHistory } from '@/store/umrah/history-thunks';
 import { selectRoundCount } from '@/store/umrah/umrah-selectors';
 import { advanceTimers, createTestStore } from '@/tests/support/create-test-store';
@@ -23,7 +23,7 @@ async function readAllRecords(storedTexts) {
   const { supplications, draft } = await store.dispatch(readSupplications());
   const collections = {
     'umrah/history/': await store.dispatch(readUmrahHistory()),
-    'tasbih/history/': await store.dispatch(loadTasbihHistory()),
+    'tasbih/history/': await store.dispatch(readTasbihHistory()),
     'personal-supplications/entries/': supplications,
   };
   await advanceTimers();

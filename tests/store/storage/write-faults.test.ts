@@ -4,7 +4,7 @@ import { createUmrahSession } from '@/lib/umrah/umrah-session';
 import { SLOW_WRITE_THRESHOLD_MS } from '@/store/storage/create-write-queue';
 import { serializeRecord } from '@/store/storage/record-format';
 import { selectHasOverdueWrites } from '@/store/storage/storage-slice';
-import { loadTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
+import { readTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
 import { selectTasbihSession } from '@/store/tasbih/tasbih-slice';
 import { countTasbih, resetTasbih, undoTasbih } from '@/store/tasbih/tasbih-thunks';
 import { countRound, resetRounds, undoRound } from '@/store/umrah/counter-thunks';
@@ -85,7 +85,7 @@ test('a tasbih session that a stored reset replaced is in the history with its f
         const replacedSessions = [...sessionsById.values()]
           .slice(0, restoredIndex)
           .filter(({ count }) => count > 0);
-        expect(await store.dispatch(loadTasbihHistory())).toEqual(expect.arrayContaining(replacedSessions));
+        expect(await store.dispatch(readTasbihHistory())).toEqual(expect.arrayContaining(replacedSessions));
         sessionsById = new Map();
         recordSession(store);
       },

@@ -1,5 +1,5 @@
 import { PRESET_PHRASES } from '@/lib/tasbih/tasbih-phrases';
-import { deletePastTasbihSession, loadTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
+import { deletePastTasbihSession, readTasbihHistory } from '@/store/tasbih/tasbih-history-thunks';
 import { selectCustomPhrase, selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
 import {
   chooseTasbihPhrase,
@@ -24,7 +24,7 @@ function getCounter(store) {
 }
 
 async function listPastCounts(store) {
-  return (await store.dispatch(loadTasbihHistory())).map(({ count }) => count);
+  return (await store.dispatch(readTasbihHistory())).map(({ count }) => count);
 }
 
 function delayWrites(delayMs) {
@@ -131,7 +131,7 @@ describe('phrase and target', () => {
     store.dispatch(chooseTasbihPhrase(SECOND_PHRASE));
 
     expect(getCounter(store).count).toBe(0);
-    expect(await store.dispatch(loadTasbihHistory())).toMatchObject([{ phrase: FIRST_PHRASE, count: 12 }]);
+    expect(await store.dispatch(readTasbihHistory())).toMatchObject([{ phrase: FIRST_PHRASE, count: 12 }]);
   });
 
   test('choosing the current phrase again keeps the count', async () => {
