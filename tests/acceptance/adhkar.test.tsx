@@ -1,15 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { settingsChanged } from '@/store/settings/settings-slice';
 
 import { createAdhkarRecords } from '../support/create-adhkar-records';
-import { advanceTime, renderApp } from '../support/render-app';
-
-// Queries by role are slow on a list of this size, so most controls are found by label.
-function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-}
+import { advanceTime, pressByLabel, renderApp, setInForeground } from '../support/render-app';
 
 test('check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and highlights it', async () => {
   await renderApp({ path: '/adhkar', now: '2027-01-15T06:11+03:00' });
@@ -21,7 +16,7 @@ test('check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and hig
 test('outside the windows no tab is highlighted, and the adhkar can be counted', async () => {
   await renderApp({ path: '/adhkar', now: '2027-01-15T23:00+03:00' });
 
-  pressControl('Count dhikr 2, 0 of 3');
+  await pressByLabel('Count dhikr 2, 0 of 3');
 
   expect(screen.queryByText('Now')).toBeNull();
   expect(screen.getByLabelText('Count dhikr 2, 1 of 3')).toBeOnTheScreen();
@@ -30,10 +25,9 @@ test('outside the windows no tab is highlighted, and the adhkar can be counted',
 test('resumed days later, the screen is on the current window with no old progress', async () => {
   const { services } = await renderApp({ path: '/adhkar', records: createAdhkarRecords('morning', 5) });
 
-  act(() => services.appState.setInForeground(false));
+  await setInForeground(services, false);
   services.clock.setTime('2027-01-18T06:30+03:00');
-  act(() => services.appState.setInForeground(true));
-  await advanceTime();
+  await setInForeground(services, true);
 
   expect(screen.getByLabelText('Morning, now')).toBeSelected();
   expect(screen.getByText('0 of 25 done')).toBeOnTheScreen();
@@ -49,7 +43,7 @@ test('a window that opens during reading is highlighted without switching tabs',
 
 test('switching to Arabic, which reverses the pages, keeps the selected tab', async () => {
   const { store } = await renderApp({ path: '/adhkar' });
-  pressControl('Morning');
+  await pressByLabel('Morning');
 
   act(() => store.dispatch(settingsChanged({ lang: 'ar' })));
   await advanceTime();
@@ -61,7 +55,7 @@ test('a tap re-renders no other card', async () => {
   await renderApp({ path: '/adhkar' });
   const otherCounterProps = screen.getByLabelText('Count dhikr 2, 0 of 3').props;
 
-  pressControl('Count dhikr 1, 0 of 1');
+  await pressByLabel('Count dhikr 1, 0 of 1');
 
   expect(screen.getByText('1 of 23 done')).toBeOnTheScreen();
   expect(screen.getByLabelText('Count dhikr 2, 0 of 3').props).toBe(otherCounterProps);
@@ -72,8 +66,8 @@ test('undo after the last repetition reopens the item and cancels the advance', 
   const { scrollTo } = ScrollView.prototype;
   scrollTo.mockClear();
 
-  pressControl('Count dhikr 1, 0 of 1');
-  pressControl('Undo a count of dhikr 1');
+  await pressByLabel('Count dhikr 1, 0 of 1');
+  await pressByLabel('Undo a count of dhikr 1');
   await advanceTime(1000);
 
   expect(screen.getByText('0 of 23 done')).toBeOnTheScreen();

@@ -1,14 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { advanceTime, pressButton, pressByRole, renderApp } from '@/tests/support/render-app';
+import { KAABA_PARAMETER } from '@/tests/support/location-fixtures';
+import { advanceTime, changeText, pressButton, pressByRole, renderApp } from '@/tests/support/render-app';
 import { RIYADH_SETTINGS } from '@/tests/support/stored-records';
 
-const KAABA_PARAMETER = '21.4225,39.8262';
-
-async function searchCity(query) {
-  fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await advanceTime();
+function searchCity(query) {
+  return changeText(screen.getByRole('searchbox'), query);
 }
 
 function getLocationChip(name) {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { advanceTime, pressButton, renderApp, setInForeground } from '@/tests/support/render-app';
 
 const GPS = { locationMode: 'gps' };
 const LONDON = { locationMode: 'city', cityId: 'london' };
@@ -11,18 +11,13 @@ function renderQibla(options) {
 }
 
 /** Sends two seconds of samples of each heading in turn. */
-function turnThrough({ compass }, headings) {
+function emitHeadings({ compass }, headings) {
   for (const magneticHeadingDegrees of headings) {
     act(() => {
       for (let index = 0; index < 40; index++)
         compass.emitReading({ magneticHeadingDegrees, isAccurate: true });
     });
   }
-}
-
-async function setInForeground({ appState }, isInForeground) {
-  act(() => appState.setInForeground(isInForeground));
-  await advanceTime();
 }
 
 test('check 6: at coordinates in London the Qibla bearing shows 119°', async () => {
@@ -42,7 +37,7 @@ test('in Cape Town, with location refused, magnetic heading 50 faces the Qibla',
 test('an unsteady hand on the Qibla gives one haptic pulse', async () => {
   const { services } = await renderQibla({ heading: '40' });
 
-  turnThrough(services, [118, 123, 113, 118]);
+  emitHeadings(services, [118, 123, 113, 118]);
 
   expect(services.haptics.events).toEqual(['success']);
 });
@@ -51,7 +46,7 @@ test('sensor noise causes no render', async () => {
   const { services } = await renderQibla({ heading: '94' });
   const initialProps = screen.getByText('Turn right 24°').props;
 
-  turnThrough(services, [93, 95, 93, 95]);
+  emitHeadings(services, [93, 95, 93, 95]);
 
   expect(screen.getByText('Turn right 24°').props).toBe(initialProps);
 });

@@ -4,7 +4,7 @@ import { Modal } from 'react-native';
 import { settingsChanged } from '@/store/settings/settings-slice';
 import { selectRoundCount } from '@/store/umrah/umrah-selectors';
 import { createSession } from '@/tests/support/create-umrah-session';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { advanceTime, getButton, pressButton, renderApp } from '@/tests/support/render-app';
 
 function openTawafCounter(tawafRoundCount, options) {
   return renderApp({
@@ -12,10 +12,6 @@ function openTawafCounter(tawafRoundCount, options) {
     records: { 'umrah/current': createSession({ tawafRoundCount, doneStages: ['ihram'] }) },
     ...options,
   });
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 function expectCount(roundCount) {

@@ -1,20 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FIRST_TABLE_DATE } from '@/lib/hijri/hijri-table';
 import { DEFAULT_CALCULATION_OPTIONS } from '@/lib/prayer-times/calculation-options';
 import * as fastingDayModule from '@/lib/prayer-times/find-fasting-day';
 import { addDays } from '@/lib/time/civil-date';
 import * as durationModule from '@/lib/time/format-duration';
-import { advanceTime, renderApp } from '@/tests/support/render-app';
-
-async function pressByLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
-}
-
-function setInForeground(services, isInForeground) {
-  return act(async () => services.appState.setInForeground(isInForeground));
-}
+import { advanceTime, pressByLabel, renderApp, setInForeground } from '@/tests/support/render-app';
 
 function createCalculationRecords(optionChanges, isOfferPending = false) {
   return { calculation: { options: { ...DEFAULT_CALCULATION_OPTIONS, ...optionChanges }, isOfferPending } };

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectRoundCount } from '@/store/umrah/umrah-selectors';
 import { createSession } from '@/tests/support/create-umrah-session';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { changeText, pressButton, renderApp } from '@/tests/support/render-app';
 
 describe('Ihram prohibitions', () => {
   async function searchFor(query) {
     await renderApp({ path: '/prohibitions' });
-    fireEvent.changeText(screen.getByLabelText('Search the list'), query);
-    await advanceTime();
+    await changeText(screen.getByLabelText('Search the list'), query);
   }
 
   test('an Arabic query finds the prohibition, with what is due and its source', async () => {

@@ -37,3 +37,23 @@ export async function pressByRole(role, name) {
 export function pressButton(name) {
   return pressByRole('button', name);
 }
+
+/** Faster than a query by role on a long screen. */
+export async function pressByLabel(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export async function changeText(input, text) {
+  fireEvent.changeText(input, text);
+  await advanceTime();
+}
+
+export async function setInForeground({ appState }, isInForeground) {
+  act(() => appState.setInForeground(isInForeground));
+  await advanceTime();
+}

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { changeText, pressButton, renderApp } from '@/tests/support/render-app';
 
 const SAVED = { id: '1', text: 'Good health', personName: 'Amina', createdAtMs: 0 };
 
@@ -15,14 +15,9 @@ async function renderWithEditor(buttonName) {
   return app;
 }
 
-async function typeText(text) {
-  fireEvent.changeText(getTextInput(), text);
-  await advanceTime();
-}
-
 test('a saved supplication appears in the list', async () => {
   await renderWithEditor('Add a supplication');
-  await typeText('A safe journey');
+  await changeText(getTextInput(), 'A safe journey');
 
   await pressButton('Save');
 
@@ -32,7 +27,7 @@ test('a saved supplication appears in the list', async () => {
 
 test('an edit replaces the text in the list', async () => {
   await renderWithEditor('Edit or delete: Amina');
-  await typeText('A long life');
+  await changeText(getTextInput(), 'A long life');
 
   await pressButton('Save');
 
@@ -61,7 +56,7 @@ test('saving a blank supplication says what is missing', async () => {
 
 test('a text over the limit stays whole, and the error says how much to remove', async () => {
   await renderWithEditor('Add a supplication');
-  await typeText('a'.repeat(2005));
+  await changeText(getTextInput(), 'a'.repeat(2005));
 
   await pressButton('Save');
 
@@ -71,7 +66,7 @@ test('a text over the limit stays whole, and the error says how much to remove',
 
 test('closing the editor asks before it discards typed text', async () => {
   await renderWithEditor('Add a supplication');
-  await typeText('A safe');
+  await changeText(getTextInput(), 'A safe');
 
   await pressButton('Close');
   await pressButton('Keep writing');
@@ -81,7 +76,7 @@ test('closing the editor asks before it discards typed text', async () => {
 
 test('unsaved text is back in the editor after a restart', async () => {
   const { restart } = await renderWithEditor('Add a supplication');
-  await typeText('A safe');
+  await changeText(getTextInput(), 'A safe');
 
   await restart();
 

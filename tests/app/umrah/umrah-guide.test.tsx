@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCompletedSession, createSession } from '@/tests/support/create-umrah-session';
-import { pressButton, renderApp } from '@/tests/support/render-app';
+import { getButton, pressButton, renderApp } from '@/tests/support/render-app';
 
 function openWithSession(path, session) {
   return renderApp({ path, settings: { pilgrim: 'man' }, records: { 'umrah/current': session } });
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 test('starting a new Umrah asks to abandon the active one, and says that Ihram continues', async () => {

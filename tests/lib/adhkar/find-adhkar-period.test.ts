@@ -4,15 +4,12 @@ import { findAdhkarPeriod } from '@/lib/adhkar/find-adhkar-period';
 import { calculatePrayerDay } from '@/lib/prayer-times/calculate-prayer-day';
 import { addDays } from '@/lib/time/civil-date';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/time/units';
-
-const MAKKAH = { lat: 21.4225, lng: 39.8262, tz: 'Asia/Riyadh' };
-const OSLO = { lat: 59.91, lng: 10.75, tz: 'Europe/Oslo' };
-const TROMSO = { lat: 69.65, lng: 18.96, tz: 'Europe/Oslo' };
+import { createCalculator, MAKKAH, OSLO, TROMSO } from '@/tests/support/prayer-fixtures';
 
 const makkahDay = calculatePrayerDay({ date: '2027-01-15', ...MAKKAH });
 
 function findPeriod(location, nowMs) {
-  return findAdhkarPeriod((date) => calculatePrayerDay({ date, ...location }), location.tz, nowMs);
+  return findAdhkarPeriod(createCalculator(location), location.tz, nowMs);
 }
 
 test.each([

@@ -1,9 +1,9 @@
 import { calculateDestination } from '@/lib/geo/calculate-destination';
 import { getCity } from '@/lib/location/cities';
 import { applyFix, createCitySettings } from '@/lib/location/location-settings';
+import { KAABA } from '@/tests/support/location-fixtures';
 
 const DEVICE_TZ = 'Asia/Jakarta';
-const KAABA = { lat: 21.4225, lng: 39.8262 };
 const NO_LOCATION = { locationMode: 'gps', cityId: null, lat: null, lng: null, tz: null };
 
 const settingsAtKaaba = applyFix(NO_LOCATION, KAABA, DEVICE_TZ);

@@ -3,12 +3,10 @@ import { selectIsLocating, selectLatestFix, selectPositionFailure } from '@/stor
 import { chooseCity, refreshLocation, switchToGps } from '@/store/location/location-thunks';
 import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
 import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
+import { FIX_IN_JAKARTA, KAABA, KAABA_PARAMETER } from '@/tests/support/location-fixtures';
 import { RIYADH_SETTINGS } from '@/tests/support/stored-records';
 
-const KAABA = { lat: 21.4225, lng: 39.8262 };
-const KAABA_PARAMETER = '21.4225,39.8262';
 const DESERT_PARAMETER = '21,50';
-const FIX_IN_JAKARTA = { locationMode: 'gps', cityId: 'jakarta', lat: -6.3, lng: 106.9, tz: 'Asia/Jakarta' };
 const TIMEOUT_MS = 10_000;
 
 function getLocation(store) {

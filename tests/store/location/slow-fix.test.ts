@@ -2,9 +2,7 @@ import { selectActiveLocation } from '@/store/location/location-selectors';
 import { chooseCity, refreshLocation, switchToGps } from '@/store/location/location-thunks';
 import { clearAllData } from '@/store/storage/clear-all-data';
 import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
-
-const KAABA = { lat: 21.4225, lng: 39.8262 };
-const FIX_IN_JAKARTA = { locationMode: 'gps', cityId: 'jakarta', lat: -6.3, lng: 106.9, tz: 'Asia/Jakarta' };
+import { FIX_IN_JAKARTA, KAABA } from '@/tests/support/location-fixtures';
 
 /** Opens a store whose reads stay pending until `resolveRead(index, coordinates)` is called. */
 async function openWithSlowGps(options) {

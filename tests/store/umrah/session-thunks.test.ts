@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@/lib/time/units';
 import { abandonSession } from '@/lib/umrah/umrah-session';
 import { deletePastUmrah, readUmrahHistory } from '@/store/umrah/history-thunks';
 import { abandonUmrah, completeStage, reopenUmrah, startUmrah } from '@/store/umrah/session-thunks';
@@ -83,7 +84,7 @@ test('an abandoned session leaves the guide', async () => {
 describe('with two past Umrahs', () => {
   const records = {
     'umrah/current': createCompletedSession({ id: 'newer' }),
-    'umrah/history/older': createCompletedSession({ id: 'older', startMs: SESSION_START_MS - 86_400_000 }),
+    'umrah/history/older': createCompletedSession({ id: 'older', startMs: SESSION_START_MS - MS_PER_DAY }),
   };
 
   test('the history lists the newest first', async () => {
