@@ -32,7 +32,7 @@ function usePickCityAction(): LabeledAction {
   return { label: t('location.pickCity'), onPress: () => navigation.navigate('Cities') };
 }
 
-/** Says which location stands in for GPS after a failed read. Renders nothing otherwise. */
+/** Names the fallback location after a failed GPS read. Renders nothing otherwise. */
 export function FallbackLocationNotice(): ReactElement | null {
   const t = useTranslator();
   const source = useAppSelector(selectActiveLocation)?.source;

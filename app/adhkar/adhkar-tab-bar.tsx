@@ -15,7 +15,7 @@ import type { AdhkarPeriod } from '@/lib/adhkar/find-adhkar-period';
 import { AdhkarProgressRow } from './adhkar-progress-row';
 import { WINDOW_ROUTES } from './window-routes';
 
-/** Keeps the dark theme's gold in both themes: the light theme's is lost on the selected segment. */
+/** Keeps the dark theme's gold in both themes: the light theme's lacks contrast on the selected segment. */
 function NowBadge(): ReactElement {
   const t = useTranslator();
 

@@ -15,7 +15,7 @@ import { RoundRing } from './round-ring';
 
 const SHORTCUT_WIDTH = 68;
 const RING_HEIGHT_FRACTION = 0.27;
-/** At 7 the ring gives room to the completion sheet. */
+/** The ring shrinks at a count of 7, so that the completion sheet fits. */
 const COMPLETED_RING_HEIGHT_FRACTION = 0.15;
 
 function Shortcut({

@@ -19,7 +19,7 @@ type SupplicationFieldsProps = {
   onChange(draft: SupplicationDraft): void;
 };
 
-/** The inputs have no `maxLength`, because it would cut a long paste short without a word. */
+/** The inputs have no `maxLength`, because it would silently truncate a long paste. */
 export function SupplicationFields({
   draft,
   showsBlankError,

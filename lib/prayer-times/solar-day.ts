@@ -1,4 +1,4 @@
-/** The Sun's motion over one day at one place. Instants here are fractional minutes since the Unix epoch. */
+/** The Sun's motion over one day at one location. Instants here are fractional minutes since the Unix epoch. */
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/lib/time/units';
 
 import { calculateSolarCoordinates } from './solar-coordinates';

@@ -28,7 +28,7 @@ const SMOOTHING_FACTOR = 0.25;
 const ACCURACY_DEBOUNCE_SAMPLE_COUNT = 10;
 const MIN_GUIDANCE_AGE_SAMPLE_COUNT = 6;
 const MIN_GUIDANCE_CHANGE_DEGREES = 1.5;
-// The gap between the two limits keeps an unsteady hand from repeating the alignment pulse.
+// Hysteresis: jitter around the entry limit does not repeat the alignment haptic.
 const ALIGNMENT_ENTRY_DEGREES = 3;
 const ALIGNMENT_EXIT_DEGREES = 7;
 

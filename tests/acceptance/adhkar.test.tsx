@@ -6,7 +6,7 @@ import { settingsChanged } from '@/store/settings/settings-slice';
 import { createAdhkarRecords } from '../support/create-adhkar-records';
 import { advanceTime, pressByLabel, renderApp, setInForeground } from '../support/render-app';
 
-test('check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and highlights it', async () => {
+test('acceptance check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and highlights it', async () => {
   await renderApp({ path: '/adhkar', now: '2027-01-15T06:11+03:00' });
 
   expect(screen.getByRole('tab', { name: 'Morning, now' })).toBeSelected();

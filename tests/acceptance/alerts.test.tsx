@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '@/lib/time/units';
 import { advanceTime, pressButton, pressByRole, renderApp } from '@/tests/support/render-app';
 
-describe('check 11: with the notification permission denied', () => {
+describe('acceptance check 11: with the notification permission denied', () => {
   test('the five adhan toggles are disabled', async () => {
     await renderApp({ path: '/prayer-times', alerts: 'denied' });
 

@@ -13,7 +13,7 @@ function getLocationChip(name) {
   return screen.getByLabelText(`${name}. Change location`);
 }
 
-test('check 1: with location denied, onboarding leads to the City Picker, and Riyadh shows five times', async () => {
+test('acceptance check 1: with location denied, onboarding leads to the City Picker, and Riyadh shows five times', async () => {
   await renderApp({ settings: null, location: 'denied' });
 
   await pressButton('استخدم موقعي');

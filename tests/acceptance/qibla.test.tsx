@@ -20,7 +20,7 @@ function emitHeadings({ compass }, headings) {
   }
 }
 
-test('check 6: at coordinates in London the Qibla bearing shows 119°', async () => {
+test('acceptance check 6: at coordinates in London the Qibla bearing shows 119°', async () => {
   await renderQibla({ settings: GPS, location: '51.5074,-0.1278' });
 
   expect(screen.getByLabelText('Qibla direction: 119° from true north')).toHaveTextContent('119°');
@@ -34,7 +34,7 @@ test('in Cape Town, with location refused, magnetic heading 50 faces the Qibla',
   expect(screen.getByText(FACING_TEXT)).toBeOnTheScreen();
 });
 
-test('an unsteady hand on the Qibla gives one haptic pulse', async () => {
+test('a heading that oscillates around the Qibla gives one haptic event', async () => {
   const { services } = await renderQibla({ heading: '40' });
 
   emitHeadings(services, [118, 123, 113, 118]);

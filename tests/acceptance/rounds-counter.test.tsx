@@ -20,7 +20,7 @@ function expectCount(roundCount) {
   );
 }
 
-test('acceptance 4: from 3, two counts and an undo show 4, also after a restart', async () => {
+test('acceptance check 4: from 3, two counts and an undo show 4, also after a restart', async () => {
   const { restart } = await openTawafCounter(3);
 
   await pressButton('Round completed');
@@ -32,7 +32,7 @@ test('acceptance 4: from 3, two counts and an undo show 4, also after a restart'
   expectCount(4);
 });
 
-test("acceptance 5: at 7, +1 is disabled and the completion sheet offers Sa'i", async () => {
+test("acceptance check 5: at 7, +1 is disabled and the completion sheet offers Sa'i", async () => {
   await openTawafCounter(6);
 
   await pressButton('Round completed');

@@ -18,7 +18,7 @@ async function saveText(fieldLabel, text) {
   await pressButton('Save');
 }
 
-test('check 9: at 32 of 33 a tap gives a pulse and a toast, and the next tap shows 34', async () => {
+test('acceptance check 9: at 32 of 33 a tap gives a pulse and a toast, and the next tap shows 34', async () => {
   const { services } = await openTasbih({ count: 32, target: 33 });
 
   await pressButton('Count');

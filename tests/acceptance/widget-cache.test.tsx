@@ -5,7 +5,7 @@ import { getTranslator } from '@/locales/get-translator';
 import { chooseCity } from '@/store/location/location-thunks';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
-test('check 10: a widget added after a city is set shows the next prayer of Home', async () => {
+test('acceptance check 10: a widget added after a city is set shows the next prayer of Home', async () => {
   const { store, services } = await renderApp({ path: '/home' });
   act(() => store.dispatch(chooseCity('riyadh')));
   await advanceTime();

@@ -101,7 +101,7 @@ describe('Prayer Times', () => {
     expect(screen.getByText('15 January 2027')).toBeOnTheScreen();
   });
 
-  test('a browsed date gives way to the new day at midnight', async () => {
+  test('a browsed date resets to the new day at midnight', async () => {
     await renderApp({ path, now: '2027-01-15T23:59:59+03:00' });
     await pressByLabel('Previous day');
 

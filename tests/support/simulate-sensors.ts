@@ -1,4 +1,4 @@
-const toRadians = (degrees) => (degrees * Math.PI) / 180;
+import { toRadians } from '@/lib/math/angles';
 
 /** Expresses `vector` in axes that are rotated by `degrees` from axis `from` towards axis `to`. */
 function rotateAxes(vector, from, to, degrees) {

@@ -35,7 +35,7 @@ test('an edit replaces the text in the list', async () => {
   expect(screen.queryByText('Good health')).toBeNull();
 });
 
-test('Undo brings a deleted supplication back for good', async () => {
+test('a deletion that was undone stays undone after a restart', async () => {
   const { restart } = await renderWithEditor('Edit or delete: Amina');
   await pressButton('Delete');
   expect(screen.queryByText('Good health')).toBeNull();

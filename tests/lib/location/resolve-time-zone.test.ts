@@ -43,7 +43,7 @@ test('every position has a zone that Intl accepts', () => {
   );
 });
 
-test('a zone that the device does not know gives way to the device zone', () => {
+test('a zone that the device does not know falls back to the device zone', () => {
   const formatterSpy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
     throw new RangeError('Invalid time zone specified: Europe/Kyiv');
   });

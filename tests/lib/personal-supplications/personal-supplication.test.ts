@@ -16,7 +16,7 @@ test.each([
   ['a name of 60 characters', { text: 'Mercy', personName: 'a'.repeat(60) }, true],
   ['a name of 61 characters', { text: 'Mercy', personName: 'a'.repeat(61) }, false],
   ['a name without a text', { personName: 'Amina' }, false],
-])('a draft with %s is judged correctly', (_description, fields, isValid) => {
+])('isDraftValid for a draft with %s', (_description, fields, isValid) => {
   expect(isDraftValid({ ...createDraft(null), ...fields })).toBe(isValid);
 });
 
@@ -31,6 +31,6 @@ test.each([
   ['an untouched edit', SAVED, {}, false],
   ['an edit of the text', SAVED, { text: 'Long life' }, true],
   ['an edit that removes the name', SAVED, { personName: '' }, true],
-])('hasUnsavedChanges is right for %s', (_description, original, fields, expectedResult) => {
+])('hasUnsavedChanges for %s', (_description, original, fields, expectedResult) => {
   expect(hasUnsavedChanges({ ...createDraft(original), ...fields })).toBe(expectedResult);
 });

@@ -6,7 +6,7 @@ test.each([
   ['Jakarta', { lat: -6.2, lng: 106.8167 }, 295],
   ['due north of the Kaaba', { lat: 50, lng: 39.8262 }, 180],
   ['due south of the Kaaba', { lat: 0, lng: 39.8262 }, 0],
-])('the bearing from %s is right to the degree', (_name, origin, expectedDegrees) => {
+])('the bearing from %s (%j) is %d degrees', (_name, origin, expectedDegrees) => {
   expect(calculateQiblaRoute(origin).bearingDegrees).toBeCloseTo(expectedDegrees, 0);
 });
 

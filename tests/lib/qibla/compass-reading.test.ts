@@ -5,7 +5,7 @@ import { getAngularDistance, simulateSensors } from '@/tests/support/simulate-se
 
 const FLAT = { x: 0, y: 0, z: 1 };
 
-const angle = (min, max) => fc.double({ min, max, noNaN: true });
+const createAngleArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 
 function readHeading(pose) {
   const { up, field } = simulateSensors(pose);
@@ -13,7 +13,11 @@ function readHeading(pose) {
 }
 
 function assertHeadingIsRecovered(poseArbitraries) {
-  const poses = fc.record({ heading: angle(0, 360), inclination: angle(-85, 85), ...poseArbitraries });
+  const poses = fc.record({
+    heading: createAngleArbitrary(0, 360),
+    inclination: createAngleArbitrary(-85, 85),
+    ...poseArbitraries,
+  });
   fc.assert(
     fc.property(poses, (pose) => {
       expect(readHeading(pose)).not.toBeNull();
@@ -33,15 +37,15 @@ test.each([
 });
 
 test('raising the phone from tipped forward to past upright keeps the heading', () => {
-  assertHeadingIsRecovered({ pitch: angle(-60, 150) });
+  assertHeadingIsRecovered({ pitch: createAngleArbitrary(-60, 150) });
 });
 
 test('rolling a nearly flat phone keeps the heading of its top edge', () => {
-  assertHeadingIsRecovered({ pitch: angle(-40, 40), roll: angle(-40, 40) });
+  assertHeadingIsRecovered({ pitch: createAngleArbitrary(-40, 40), roll: createAngleArbitrary(-40, 40) });
 });
 
 test('twisting an upright phone keeps the heading of its back', () => {
-  assertHeadingIsRecovered({ pitch: angle(76, 120), twist: angle(-40, 40) });
+  assertHeadingIsRecovered({ pitch: createAngleArbitrary(76, 120), twist: createAngleArbitrary(-40, 40) });
 });
 
 test('the heading does not jump while a rolled phone is raised', () => {

@@ -7,8 +7,8 @@ import { getAngularDistance } from '@/tests/support/simulate-sensors';
 
 const TARGET = { bearingDegrees: 119, declinationDegrees: 0 };
 
-const repeat = (sample, count) => Array(count).fill(sample);
-const inaccurate = (magneticHeadingDegrees) => ({ magneticHeadingDegrees, isAccurate: false });
+const repeatSample = (sample, count) => Array(count).fill(sample);
+const createInaccurateReading = (magneticHeadingDegrees) => ({ magneticHeadingDegrees, isAccurate: false });
 
 /** Returns the state after each sample. A number stands for an accurate reading of that heading. */
 function trackSamples(samples, target = TARGET) {
@@ -45,7 +45,7 @@ test('the heading always moves the short way towards a sample', () => {
 });
 
 test('the heading settles within a degree 20 samples after a quarter turn', () => {
-  expect(getFinalState([0, ...repeat(90, 20)]).headingDegrees).toBeCloseTo(90, 0);
+  expect(getFinalState([0, ...repeatSample(90, 20)]).headingDegrees).toBeCloseTo(90, 0);
 });
 
 test.each([
@@ -75,15 +75,15 @@ test('5 degrees from the Qibla is not aligned on approach', () => {
 });
 
 test('alignment survives a drift of 5 degrees', () => {
-  expect(getFinalState([119, ...repeat(114, 30)]).guidance.isAligned).toBe(true);
+  expect(getFinalState([119, ...repeatSample(114, 30)]).guidance.isAligned).toBe(true);
 });
 
 test('alignment ends after a turn of 10 degrees', () => {
-  expect(getFinalState([119, ...repeat(109, 30)]).guidance.isAligned).toBe(false);
+  expect(getFinalState([119, ...repeatSample(109, 30)]).guidance.isAligned).toBe(false);
 });
 
 test('sensor noise leaves the guidance unchanged', () => {
-  const states = trackSamples([40, ...repeat([38, 42], 50).flat()]);
+  const states = trackSamples([40, ...repeatSample([38, 42], 50).flat()]);
 
   expect(new Set(states.map((state) => state.guidance)).size).toBe(1);
 });
@@ -94,36 +94,40 @@ test('a steady turn changes the guidance on at most one sample in six', () => {
   expect(new Set(states.map((state) => state.guidance)).size).toBeLessThanOrEqual(10);
 });
 
-test('the guidance catches up once the turn stops', () => {
-  const { guidance } = getFinalState([0, ...repeat(95, 40)]);
+test('the guidance converges on the heading once the turn stops', () => {
+  const { guidance } = getFinalState([0, ...repeatSample(95, 40)]);
 
   expect(Math.abs(guidance.rotationDegrees - 24)).toBeLessThan(1.5);
 });
 
 test('a brief disturbance does not lower the accuracy', () => {
-  expect(getFinalState([40, ...repeat(inaccurate(40), 9)]).guidance.isAccurate).toBe(true);
+  expect(getFinalState([40, ...repeatSample(createInaccurateReading(40), 9)]).guidance.isAccurate).toBe(true);
 });
 
 test('a lasting disturbance lowers the accuracy', () => {
-  expect(getFinalState([40, ...repeat(inaccurate(40), 10)]).guidance.isAccurate).toBe(false);
+  expect(getFinalState([40, ...repeatSample(createInaccurateReading(40), 10)]).guidance.isAccurate).toBe(
+    false,
+  );
 });
 
 test('the accuracy recovers after the disturbance', () => {
-  expect(getFinalState([inaccurate(40), ...repeat(40, 10)]).guidance.isAccurate).toBe(true);
+  expect(getFinalState([createInaccurateReading(40), ...repeatSample(40, 10)]).guidance.isAccurate).toBe(
+    true,
+  );
 });
 
 test('an inaccurate compass never confirms the Qibla', () => {
-  expect(isFacingQibla(getFinalState([inaccurate(119)]).guidance)).toBe(false);
+  expect(isFacingQibla(getFinalState([createInaccurateReading(119)]).guidance)).toBe(false);
 });
 
 test('a reading without a direction keeps the last heading', () => {
-  expect(getFinalState([40, inaccurate(null)]).headingDegrees).toBe(40);
+  expect(getFinalState([40, createInaccurateReading(null)]).headingDegrees).toBe(40);
 });
 
 test('an uncalibrated sensor gives no rotation', () => {
-  expect(getFinalState([inaccurate(null)]).guidance.rotationDegrees).toBeNull();
+  expect(getFinalState([createInaccurateReading(null)]).guidance.rotationDegrees).toBeNull();
 });
 
 test('the first direction from a sensor that was uncalibrated is shown at once', () => {
-  expect(getFinalState([inaccurate(null), 95]).guidance.rotationDegrees).toBe(24);
+  expect(getFinalState([createInaccurateReading(null), 95]).guidance.rotationDegrees).toBe(24);
 });

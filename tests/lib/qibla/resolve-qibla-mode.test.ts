@@ -11,11 +11,14 @@ test.each([
   ['an approximate fix in Makkah', 4, 3000, false, 'imprecise-fix'],
   ['an approximate fix that lands on the Kaaba', 0.5, 3000, false, 'imprecise-fix'],
   ['an approximate fix in Jeddah', 66, 3000, false, 'compass'],
-])('%s gives the right mode', (_description, kaabaDistanceKm, accuracyMeters, isLocating, expectedMode) => {
-  const fix = accuracyMeters && { accuracyMeters };
+])(
+  '%s (%d km, accuracy %s m, isLocating %s) gives the mode %s',
+  (_description, kaabaDistanceKm, accuracyMeters, isLocating, expectedMode) => {
+    const fix = accuracyMeters && { accuracyMeters };
 
-  expect(resolveQiblaMode({ kaabaDistanceKm, fix, isLocating })).toBe(expectedMode);
-});
+    expect(resolveQiblaMode({ kaabaDistanceKm, fix, isLocating })).toBe(expectedMode);
+  },
+);
 
 test('a fix of unknown accuracy is trusted', () => {
   const fix = { accuracyMeters: null };

@@ -12,7 +12,10 @@ test.each(['', '  \n', '\u200F \u200E'])('%j is rejected as empty', (text) => {
   expect(parseCustomPhrase(text)).toEqual({ error: 'empty' });
 });
 
-test('a phrase may have 200 characters and no more', () => {
+test('a phrase of 200 characters is accepted', () => {
   expect(parseCustomPhrase('ا'.repeat(200))).toHaveProperty('phrase');
+});
+
+test('a phrase of 201 characters is rejected', () => {
   expect(parseCustomPhrase('ا'.repeat(201))).toEqual({ error: 'tooLong' });
 });

@@ -71,7 +71,7 @@ describe('stored options', () => {
     { minuteOffsetsByPrayer: { isha: 31 } },
     { minuteOffsetsByPrayer: { sunrise: 1 } },
     { hijriOffsetDays: 0.5 },
-  ])('with the invalid value %j give way to the defaults', async (invalidOptions) => {
+  ])('with the invalid value %j fall back to the defaults', async (invalidOptions) => {
     const options = { ...DEFAULT_CALCULATION_OPTIONS, ...invalidOptions };
 
     const { store } = await openTestStore({ records: { calculation: { options, isOfferPending: false } } });

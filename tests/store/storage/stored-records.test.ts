@@ -42,7 +42,7 @@ function getFixtureValues(keys) {
 }
 
 describe('storage format 1', () => {
-  test('every record opens whole', async () => {
+  test('every record is restored with all its fields', async () => {
     expect(await readAllRecords(createFixtureTexts())).toMatchObject(getFixtureValues(FIXTURE_KEYS));
   });
 
@@ -76,7 +76,7 @@ describe.each(FIXTURE_KEYS)('an invalid record under %s', (key) => {
     return fc.assert(property, { numRuns: 12 });
   }
 
-  test('harms no other record', () =>
+  test('leaves the other records unchanged', () =>
     assertForInvalidTexts(({ records }) => {
       expect(records).toMatchObject(getFixtureValues(FIXTURE_KEYS.filter((otherKey) => otherKey !== key)));
     }));
