@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { AppNavigation } from '@/app/navigation/app-navigation';
 import { useUnsavedAnnouncement } from '@/components/unsaved-notice';
 import { useAppDispatch } from '@/hooks/use-store';
 import { watchAppState } from '@/store/device/device-thunks';
 
 import { CrashScreen } from './crash-screen';
-import { AppNavigation } from './navigation/app-navigation';
 
 /** Everything that needs the loaded store. */
 export function RunningApp(): ReactElement {

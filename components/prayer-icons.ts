@@ -1,6 +1,5 @@
+import type { IconName } from '@/components/ui/icon';
 import type { PrayerTimeName } from '@/lib/prayer-times/prayer-day';
-
-import type { IconName } from './ui/icon';
 
 export const PRAYER_ICONS: Record<PrayerTimeName, IconName> = {
   fajr: 'weather-sunset-up',

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-appearance';
 import { useClockFormat } from '@/hooks/use-clock-format';
@@ -9,8 +11,6 @@ import { describeTimeCell } from '@/lib/prayer-times/describe-timetable';
 import { PRAYER_NAMES, type PrayerDay, type PrayerName } from '@/lib/prayer-times/prayer-day';
 
 import { PRAYER_ICONS } from './prayer-icons';
-import { AppText } from './ui/app-text';
-import { Icon } from './ui/icon';
 
 type PrayerStripProps = { prayerDay: PrayerDay; nextPrayerName?: PrayerName };
 

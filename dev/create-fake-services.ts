@@ -1,12 +1,9 @@
-import type { Services } from '@/services/services';
-import type { TimeSettings } from '@/services/system-settings/system-settings';
-
-import { createFakeAlertScheduler } from './fakes/create-fake-alert-scheduler';
-import { createFakeClock } from './fakes/create-fake-clock';
-import { createFakeCompass } from './fakes/create-fake-compass';
-import { createFakeLocation } from './fakes/create-fake-location';
-import { createFakeWidgetPublisher } from './fakes/create-fake-widget-publisher';
-import { createMemoryStorage } from './fakes/create-memory-storage';
+import { createFakeAlertScheduler } from '@/dev/fakes/create-fake-alert-scheduler';
+import { createFakeClock } from '@/dev/fakes/create-fake-clock';
+import { createFakeCompass } from '@/dev/fakes/create-fake-compass';
+import { createFakeLocation } from '@/dev/fakes/create-fake-location';
+import { createFakeWidgetPublisher } from '@/dev/fakes/create-fake-widget-publisher';
+import { createMemoryStorage } from '@/dev/fakes/create-memory-storage';
 import {
   createFakeAppState,
   createFakeHaptics,
@@ -14,7 +11,9 @@ import {
   createFakeLinks,
   createFakeScreenReader,
   createFakeSystemSettings,
-} from './fakes/simple-fakes';
+} from '@/dev/fakes/simple-fakes';
+import type { Services } from '@/services/services';
+import type { TimeSettings } from '@/services/system-settings/system-settings';
 
 /** `now`, `location`, `alerts`, `heading` and `widgets` take the values of the preview's query parameters. */
 export type FakeServiceOptions = {

@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app/app-root';
+import { injectStorageFault } from '@/dev/fakes/inject-storage-fault';
 import { createDeviceAppState } from '@/services/app-state/create-device-app-state';
 import { createDeviceStorage } from '@/services/storage/create-device-storage';
 import { createAppStore } from '@/store/create-app-store';
 
 import { createFakeServices } from './create-fake-services';
-import { injectStorageFault } from './fakes/inject-storage-fault';
 import { PreviewDirection } from './preview-direction';
 
 const parameters = Object.fromEntries(new URLSearchParams(window.location.search));

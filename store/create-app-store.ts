@@ -1,18 +1,18 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
+import { registerAlertListeners } from '@/store/alerts/alert-listeners';
+import { registerCalculationListeners } from '@/store/calculation/calculation-listeners';
+import { readTimeSettings } from '@/store/device/device-thunks';
+import { registerLocationListeners } from '@/store/location/location-listeners';
+import { createRecordStore } from '@/store/storage/create-record-store';
+import { PERSISTED_RECORDS } from '@/store/storage/persisted-records';
+import { registerStorageListeners } from '@/store/storage/storage-listeners';
+import { overdueWritesChanged } from '@/store/storage/storage-slice';
+import { registerWidgetListeners } from '@/store/widgets/widget-listeners';
 
-import { registerAlertListeners } from './alerts/alert-listeners';
-import { registerCalculationListeners } from './calculation/calculation-listeners';
-import { readTimeSettings } from './device/device-thunks';
-import { registerLocationListeners } from './location/location-listeners';
 import { rootReducer, type RootState } from './root-reducer';
-import { createRecordStore } from './storage/create-record-store';
-import { PERSISTED_RECORDS } from './storage/persisted-records';
-import { registerStorageListeners } from './storage/storage-listeners';
-import { overdueWritesChanged } from './storage/storage-slice';
 import type { AppDispatch, StoreDependencies } from './store-types';
-import { registerWidgetListeners } from './widgets/widget-listeners';
 
 // Storage comes first, so that a write starts before any other effect of the same action.
 const LISTENER_REGISTRARS = [

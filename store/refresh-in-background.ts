@@ -1,7 +1,8 @@
-import { rescheduleAlerts } from './alerts/reschedule-alerts';
+import { rescheduleAlerts } from '@/store/alerts/reschedule-alerts';
+import { readTimeSettings } from '@/store/device/device-thunks';
+import { publishWidgets } from '@/store/widgets/publish-widgets';
+
 import type { AppStore } from './create-app-store';
-import { readTimeSettings } from './device/device-thunks';
-import { publishWidgets } from './widgets/publish-widgets';
 
 /** The body of the background task. It can run without any screen mounted. */
 export async function refreshInBackground(store: AppStore): Promise<void> {

@@ -1,14 +1,14 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
-import { adhkarSlice } from './adhkar/adhkar-slice';
-import { alertsSlice } from './alerts/alerts-slice';
-import { calculationSlice } from './calculation/calculation-slice';
-import { deviceSlice } from './device/device-slice';
-import { locationSlice } from './location/location-slice';
-import { settingsSlice } from './settings/settings-slice';
-import { allDataCleared, storageSlice } from './storage/storage-slice';
-import { tasbihSlice } from './tasbih/tasbih-slice';
-import { umrahSlice } from './umrah/umrah-slice';
+import { adhkarSlice } from '@/store/adhkar/adhkar-slice';
+import { alertsSlice } from '@/store/alerts/alerts-slice';
+import { calculationSlice } from '@/store/calculation/calculation-slice';
+import { deviceSlice } from '@/store/device/device-slice';
+import { locationSlice } from '@/store/location/location-slice';
+import { settingsSlice } from '@/store/settings/settings-slice';
+import { allDataCleared, storageSlice } from '@/store/storage/storage-slice';
+import { tasbihSlice } from '@/store/tasbih/tasbih-slice';
+import { umrahSlice } from '@/store/umrah/umrah-slice';
 
 const reduceSlices = combineSlices(
   adhkarSlice,

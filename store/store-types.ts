@@ -1,9 +1,9 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
+import type { RecordStore } from '@/store/storage/create-record-store';
 
 import type { RootState } from './root-reducer';
-import type { RecordStore } from './storage/create-record-store';
 
 /** The extra argument of every thunk and listener. */
 export type StoreDependencies = { services: Services; recordStore: RecordStore };

@@ -17,11 +17,11 @@ import type { CalendarSystem } from '@/lib/time/format-date';
 import { selectHijriOffsetDays } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
 
+import { BackToTodayButton } from './back-to-today-button';
 import { MonthTable } from './month-table';
 import { PeriodNavigator } from './period-navigator';
 import { useSelectedDate } from './use-selected-date';
 import { useTimetableCaption } from './use-timetable-caption';
-import { BackToTodayButton } from '@/app/prayer-times/back-to-today-button';
 
 const CALENDAR_SYSTEMS: CalendarSystem[] = ['hijri', 'gregorian'];
 

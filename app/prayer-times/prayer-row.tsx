@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AdhanToggle } from '@/app/prayer-times/adhan-toggle';
 import { PRAYER_ICONS } from '@/components/prayer-icons';
 import { AppText } from '@/components/ui/app-text';
 import { IconBadge } from '@/components/ui/icon-badge';
@@ -15,6 +14,8 @@ import type { PrayerDay, PrayerTimeName } from '@/lib/prayer-times/prayer-day';
 import { formatClockTimeParts } from '@/lib/time/format-clock-time';
 import { formatDuration } from '@/lib/time/format-duration';
 import { MS_PER_MINUTE } from '@/lib/time/units';
+
+import { AdhanToggle } from './adhan-toggle';
 
 /** Keeps the longest name and time on one line of a small phone at the largest font size. */
 const NARROW_TIME_FONT_SIZE = 18;

@@ -15,11 +15,11 @@ import { formatGregorianDate, formatHijriDate, formatWeekday } from '@/lib/time/
 import { selectHijriOffsetDays } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
 
+import { BackToTodayButton } from './back-to-today-button';
 import { DayTable } from './day-table';
 import { PeriodNavigator } from './period-navigator';
 import { useSelectedDate } from './use-selected-date';
 import { useTimetableCaption } from './use-timetable-caption';
-import { BackToTodayButton } from '@/app/prayer-times/back-to-today-button';
 
 function PrayerTimesHeader(): ReactElement {
   const t = useTranslator();

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/layout';
+
+import { AppText } from './app-text';
 
 type CardHeadingProps = { badge: ReactNode; title: string; subtitle: string; accessory?: ReactNode };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/icon';
+import { Icon } from './icon';
 
 /** A check mark in a filled circle, or an empty circle. */
 export function CheckIndicator({ isChecked, size }: { isChecked: boolean; size?: number }): ReactElement {

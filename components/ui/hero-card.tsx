@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { StarPattern } from '@/components/ui/star-pattern';
-import { ThemeOverride } from '@/components/ui/theme-override';
 import { RADIUS } from '@/constants/layout';
 import { DARK_THEME, HERO_GRADIENT } from '@/constants/theme';
+
+import { StarPattern } from './star-pattern';
+import { ThemeOverride } from './theme-override';
 
 type HeroCardProps = { contentStyle: StyleProp<ViewStyle>; children: ReactNode };
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { useCardStyle } from './card';
+import { Divider } from './divider';
 import { SectionTitle } from './section-title';
-import { Divider } from '@/components/ui/divider';
 
 type ListGroupProps = { title?: string; children: ReactNode };
 

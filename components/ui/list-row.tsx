@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from './app-text';
+import { CheckIndicator } from './check-indicator';
 import { Icon, type IconName } from './icon';
 import { PressableScale, type PressableScaleProps } from './pressable-scale';
 import { ToggleIndicator } from './toggle';
-import { CheckIndicator } from '@/components/ui/check-indicator';
 
 type RowText = { title: string; subtitle?: string; icon?: IconName; isDestructive?: boolean };
 

@@ -1,4 +1,3 @@
-import { createEmitter } from '@/dev/fakes/create-emitter';
 import type { AlertChannel } from '@/lib/alerts/alert';
 import {
   IOS_PENDING_ALERT_LIMIT,
@@ -7,6 +6,8 @@ import {
   type AlertScheduler,
 } from '@/services/alert-scheduler/alert-scheduler';
 import type { Clock } from '@/services/clock/clock';
+
+import { createEmitter } from './create-emitter';
 
 interface FakeAlert extends AlertOptions {
   id: string;

@@ -1,6 +1,7 @@
-import { createEmitter } from '@/dev/fakes/create-emitter';
 import type { CompassReading } from '@/lib/qibla/compass-reading';
 import type { Compass } from '@/services/compass/compass';
+
+import { createEmitter } from './create-emitter';
 
 export interface FakeCompass extends Compass {
   readonly subscriberCount: number;

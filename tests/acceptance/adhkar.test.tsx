@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { settingsChanged } from '@/store/settings/settings-slice';
-
-import { createAdhkarRecords } from '../support/create-adhkar-records';
-import { advanceTime, pressByLabel, renderApp, setInForeground } from '../support/render-app';
+import { createAdhkarRecords } from '@/tests/support/create-adhkar-records';
+import { advanceTime, pressByLabel, renderApp, setInForeground } from '@/tests/support/render-app';
 
 test('acceptance check 8: 30 minutes after Fajr, the Adhkar screen opens on Morning and highlights it', async () => {
   await renderApp({ path: '/adhkar', now: '2027-01-15T06:11+03:00' });

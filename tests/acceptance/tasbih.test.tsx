@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTasbihRecords } from '../support/create-tasbih-records';
-import { pressButton, pressByRole, renderApp } from '../support/render-app';
+import { createTasbihRecords } from '@/tests/support/create-tasbih-records';
+import { pressButton, pressByRole, renderApp } from '@/tests/support/render-app';
 
 const RANGE_MESSAGE = 'Enter a whole number from 1 to 99,999.';
 

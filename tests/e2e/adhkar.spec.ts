@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { createAdhkarRecords } from '../support/create-adhkar-records';
-import { openPreview } from '../support/open-preview';
+import { createAdhkarRecords } from '@/tests/support/create-adhkar-records';
+import { openPreview } from '@/tests/support/open-preview';
 
 // Scrolling depends on real layout, which Jest does not have.
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openPreview } from '../support/open-preview';
+import { openPreview } from '@/tests/support/open-preview';
 
 test('a city picked after denying location survives a reload', async ({ page }) => {
   await openPreview(page, '/', { settings: null, location: 'denied' });

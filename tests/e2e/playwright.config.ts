@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
 
-import { browserConfig } from '../support/browser-config';
+import { browserConfig } from '@/tests/support/browser-config';
 
 export default defineConfig(browserConfig);

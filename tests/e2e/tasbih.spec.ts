@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openPreview } from '../support/open-preview';
+import { openPreview } from '@/tests/support/open-preview';
 
 const TAP_COUNT = 500;
 const TAP_INTERVAL_MS = 50;

@@ -1,8 +1,7 @@
 import { getAdhkarItems, getAdhkarSourceLabel } from '@/lib/adhkar/adhkar-items';
 import { ADHKAR_WINDOWS } from '@/lib/adhkar/adhkar-window';
 import { getArabicParagraphs } from '@/lib/content/recitation';
-
-import { readReferenceJson } from '../support/read-reference';
+import { readReferenceJson } from '@/tests/support/read-reference';
 
 const records = readReferenceJson('adhkar-reference.json');
 

@@ -1,4 +1,4 @@
-import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
+import { advanceTimers, openTestStore } from './create-test-store';
 
 export const MAGHRIB_ID = 'adhan-2027-01-15-maghrib';
 export const MAKKAH_MAGHRIB = new Date('2027-01-15T18:00+03:00');

@@ -7,9 +7,8 @@ import {
 } from '@/store/adhkar/adhkar-selectors';
 import { countAdhkarItem, undoAdhkarItem } from '@/store/adhkar/adhkar-thunks';
 import { calculationOptionsChanged } from '@/store/calculation/calculation-slice';
-
-import { createAdhkarRecords } from '../../support/create-adhkar-records';
-import { advanceTimers, openTestStore } from '../../support/create-test-store';
+import { createAdhkarRecords } from '@/tests/support/create-adhkar-records';
+import { advanceTimers, openTestStore } from '@/tests/support/create-test-store';
 
 const findItem = (id) => getAdhkarItems('evening').find((item) => item.id === id);
 const IKHLAS = findItem('al-ikhlas');

@@ -8,10 +8,9 @@ import {
   resetTasbih,
   undoTasbih,
 } from '@/store/tasbih/tasbih-thunks';
-
-import { createTasbihRecords } from '../../support/create-tasbih-records';
-import { advanceTimers, createTestStore, openTestStore } from '../../support/create-test-store';
-import { readStoredValue } from '../../support/stored-records';
+import { createTasbihRecords } from '@/tests/support/create-tasbih-records';
+import { advanceTimers, createTestStore, openTestStore } from '@/tests/support/create-test-store';
+import { readStoredValue } from '@/tests/support/stored-records';
 
 const [FIRST_PHRASE, SECOND_PHRASE] = PRESET_PHRASES.map(({ textAr }) => textAr);
 
