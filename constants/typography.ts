@@ -12,7 +12,13 @@ export type FontWeight = keyof typeof INTERFACE_FONTS;
 /** The factor of each step of the font size setting. */
 export const FONT_MULTIPLIERS = { 1: 1, 2: 1.15, 3: 1.3 } as const;
 
-export type TextVariantStyle = { fontFamily: string; fontSize: number; lineHeightRatio: number };
+/** Upper bound on the font size setting and the system's text size together. */
+export const MAX_TEXT_SCALE = 2;
+
+/** The bound for text in a control or notice, which can sit in a part of the screen that does not scroll. */
+export const MAX_CONTROL_TEXT_SCALE = 1.5;
+
+type TextVariantStyle = { fontFamily: string; fontSize: number; lineHeightRatio: number };
 
 // Line heights leave room for a hamza or a diacritic; `ring` is for digits only.
 export const TEXT_VARIANTS = {

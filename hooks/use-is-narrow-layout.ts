@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useTextScale } from './use-text-scale';
+import { useTextScale } from './use-appearance';
 
 /** The least window width, at the default text size, that fits a row of prayer names. */
 const MIN_WIDE_LAYOUT_WIDTH = 335;

@@ -4,8 +4,8 @@ import { Circle, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/layout';
+import { useTextScale } from '@/hooks/use-appearance';
 import { useSetting } from '@/hooks/use-store';
-import { useTextScale } from '@/hooks/use-text-scale';
 import { type Audience, filterByAudience } from '@/lib/content/audience';
 
 import { Drawing } from './drawing';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { TEXT_VARIANTS } from '@/constants/typography';
-import { useTextScale } from '@/hooks/use-text-scale';
+import { useTextScale } from '@/hooks/use-appearance';
 import type { ArabicParagraph } from '@/lib/content/recitation';
 
 import { GLYPH_OVERFLOW_EM } from './glyph-overflow';

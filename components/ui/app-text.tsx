@@ -36,14 +36,15 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { language, theme, fontMultiplier } = use(AppearanceContext);
+  const { language, theme, textScale } = use(AppearanceContext);
   const variantStyle = TEXT_VARIANTS[variant];
-  const appScale = Math.min(fontMultiplier, maxScale ?? Infinity);
-  const scaledFontSize = (fontSize ?? variantStyle.fontSize) * appScale;
+  const scaledFontSize = (fontSize ?? variantStyle.fontSize) * Math.min(textScale, maxScale ?? Infinity);
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale && maxScale / appScale}
+      // textScale includes the system's size. Android would scale the line height without a cap, and by
+      // another factor than the font size.
+      allowFontScaling={false}
       {...textProps}
       style={[
         {

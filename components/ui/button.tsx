@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
+import { MAX_CONTROL_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-appearance';
 
 import { AppText } from './app-text';
@@ -61,6 +62,7 @@ export function Button({
         weight="medium"
         color={content}
         align="center"
+        maxScale={MAX_CONTROL_TEXT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { MAX_CONTROL_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-appearance';
 
 import { AppText } from './app-text';
@@ -23,7 +24,13 @@ export function Chip({ label, icon, tone = 'accent', style }: ChipProps): ReactE
   return (
     <View style={[styles.chip, { backgroundColor: colors[surface] }, style]}>
       {icon && <Icon name={icon} size={16} color={content} />}
-      <AppText variant="caption" weight="medium" color={content} style={styles.label}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        maxScale={MAX_CONTROL_TEXT_SCALE}
+        color={content}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

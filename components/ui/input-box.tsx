@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { INTERFACE_FONTS, TEXT_VARIANTS } from '@/constants/typography';
-import { useDirection, useFontMultiplier, useTheme } from '@/hooks/use-appearance';
+import { useDirection, useTextScale, useTheme } from '@/hooks/use-appearance';
 
 import { useCardStyle } from './card';
 
@@ -22,7 +22,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const { colors, scheme } = useTheme();
-  const fontSize = TEXT_VARIANTS.label.fontSize * useFontMultiplier();
+  const fontSize = TEXT_VARIANTS.label.fontSize * useTextScale();
   // Unlike Text, TextInput does not swap `left` and `right` in a right-to-left layout.
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
@@ -38,6 +38,7 @@ export function InputBox({
     >
       {leading}
       <TextInput
+        allowFontScaling={false}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         keyboardAppearance={scheme}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { MAX_CONTROL_TEXT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-appearance';
 
 import { AppText } from './app-text';
@@ -34,8 +35,14 @@ export function Notice({
       <View style={styles.row}>
         <Icon name={icon} size={22} color={content} />
         <View style={styles.texts}>
-          {title && <AppText weight="medium">{title}</AppText>}
-          <AppText variant="caption">{message}</AppText>
+          {title && (
+            <AppText weight="medium" maxScale={MAX_CONTROL_TEXT_SCALE}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="caption" maxScale={MAX_CONTROL_TEXT_SCALE}>
+            {message}
+          </AppText>
         </View>
       </View>
       {actions.length > 0 && (

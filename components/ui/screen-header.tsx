@@ -35,7 +35,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="caption" color="textSecondary" maxScale={1.3}>
+          <AppText variant="caption" color="textSecondary" maxScale={1.15}>
             {subtitle}
           </AppText>
         )}
@@ -48,5 +48,5 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
-  actions: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  actions: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Dimensions } from 'react-native';
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',
