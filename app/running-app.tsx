@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { AppNavigation } from '@/app/navigation/app-navigation';
+import { DoubleTapGuardProvider } from '@/components/ui/double-tap-guard';
 import { useUnsavedAnnouncement } from '@/components/unsaved-notice';
 import { useAppDispatch } from '@/hooks/use-store';
 import { watchAppState } from '@/store/device/device-thunks';
@@ -18,7 +19,9 @@ export function RunningApp(): ReactElement {
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasRecovered(true)}>
-      <AppNavigation ignoresLaunchLink={hasRecovered} />
+      <DoubleTapGuardProvider>
+        <AppNavigation ignoresLaunchLink={hasRecovered} />
+      </DoubleTapGuardProvider>
     </ErrorBoundary>
   );
 }

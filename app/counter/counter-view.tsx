@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
@@ -23,7 +22,6 @@ import { RoundInProgress } from './round-in-progress';
 export function CounterView({ counterId }: { counterId: CounterId }): ReactElement {
   const t = useTranslator();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const roundCount = useAppSelector((state) => selectRoundCount(state, counterId));
   const canCount = useAppSelector((state) => selectCanCount(state, counterId));
   const [overlay, setOverlay] = useState<'start' | 'start-and-count' | 'full-screen' | null>(null);
@@ -84,9 +82,7 @@ export function CounterView({ counterId }: { counterId: CounterId }): ReactEleme
         </View>
       </Screen>
       {/* Outside Screen, whose content remounts at round 7. */}
-      {isFocused && overlay === 'full-screen' && (
-        <FullScreenCounter counterId={counterId} onExit={closeOverlay} />
-      )}
+      {overlay === 'full-screen' && <FullScreenCounter counterId={counterId} onExit={closeOverlay} />}
       {overlay === 'start' && <StartUmrahSheet onClose={closeOverlay} />}
       {overlay === 'start-and-count' && <StartUmrahSheet onStarted={incrementCount} onClose={closeOverlay} />}
     </>

@@ -1,15 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
+import { ModalWindow } from '@/components/ui/modal-window';
 import { ThemeOverride } from '@/components/ui/theme-override';
 import { RoundSegments } from '@/components/umrah/round-segments';
 import { UnsavedNotice } from '@/components/unsaved-notice';
 import { SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
-import { useDirection, useTranslator } from '@/hooks/use-appearance';
+import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { ROUNDS_PER_RITE } from '@/lib/umrah/round-logs';
 import type { CounterId } from '@/lib/umrah/stage';
@@ -31,11 +32,11 @@ type FullScreenCounterProps = { counterId: CounterId; onExit(): void };
 /** Counting for the crowd. The controls are at the top, which leaves the thumb's whole reach for counting. */
 export function FullScreenCounter({ counterId, onExit }: FullScreenCounterProps): ReactElement {
   const t = useTranslator();
-  const direction = useDirection();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const roundCount = useAppSelector((state) => selectRoundCount(state, counterId));
   const isComplete = roundCount === ROUNDS_PER_RITE;
+  const instruction = t(isComplete ? 'counter.fullScreen.complete' : 'counter.fullScreen.instruction');
 
   function handleUndo(): void {
     dispatch(undoRound(counterId));
@@ -43,16 +44,13 @@ export function FullScreenCounter({ counterId, onExit }: FullScreenCounterProps)
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onExit}>
+    <ModalWindow onClose={onExit}>
       <StatusBar style="light" />
       <ThemeOverride theme={DARK_THEME}>
-        <View
-          onAccessibilityEscape={onExit}
-          style={[styles.screen, { direction, paddingTop: insets.top + SPACING.md }]}
-        >
+        <View onAccessibilityEscape={onExit} style={[styles.screen, { paddingTop: insets.top + SPACING.md }]}>
           <FullScreenControls canUndo={roundCount > 0} onUndo={handleUndo} onExit={onExit} />
           <HoldTarget
-            label={`${t('counter.progress', { count: roundCount })}. ${t('counter.fullScreen.instruction')}`}
+            label={`${t('counter.progress', { count: roundCount })}. ${instruction}`}
             disabled={isComplete}
             onHold={() => dispatch(countRound(counterId))}
             style={[styles.countArea, { paddingBottom: insets.bottom + SPACING.xl }]}
@@ -64,12 +62,12 @@ export function FullScreenCounter({ counterId, onExit }: FullScreenCounterProps)
             <RoundSegments roundCount={roundCount} />
             <RoundHeading counterId={counterId} />
             <AppText variant="caption" color="textSecondary" align="center" maxScale={1.15}>
-              {t(isComplete ? 'counter.fullScreen.complete' : 'counter.fullScreen.instruction')}
+              {instruction}
             </AppText>
           </HoldTarget>
         </View>
       </ThemeOverride>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -21,6 +21,7 @@ import { UmrahCompletionScreen } from '@/app/umrah/umrah-completion-screen';
 import { UmrahHistoryScreen } from '@/app/umrah/umrah-history-screen';
 import { WhatIfScreen } from '@/app/what-if/what-if-screen';
 import { WidgetGalleryScreen } from '@/app/widgets/widget-gallery-screen';
+import { useActivateDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useSetting } from '@/hooks/use-store';
 
 import { MainTabs } from './main-tabs';
@@ -28,17 +29,22 @@ import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// iOS 26 would start its swipe back anywhere on the screen, which cancels a tap whose finger slips sideways.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const COUNTER_OPTIONS = { gestureEnabled: false };
+
 export function RootStack(): ReactElement {
   const isOnboardingComplete = useSetting('isOnboardingComplete');
+  const activateDoubleTapGuard = useActivateDoubleTapGuard();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={{ focus: activateDoubleTapGuard }}>
       {isOnboardingComplete ? (
         <>
           <Stack.Screen name="MainTabs" component={MainTabs} />
           <Stack.Screen name="StageDetail" component={StageDetailScreen} />
-          <Stack.Screen name="RoundsCounter" component={RoundsCounterScreen} />
-          <Stack.Screen name="VoluntaryTawaf" component={VoluntaryTawafScreen} />
+          <Stack.Screen name="RoundsCounter" component={RoundsCounterScreen} options={COUNTER_OPTIONS} />
+          <Stack.Screen name="VoluntaryTawaf" component={VoluntaryTawafScreen} options={COUNTER_OPTIONS} />
           <Stack.Screen name="UmrahCompletion" component={UmrahCompletionScreen} />
           <Stack.Screen name="UmrahHistory" component={UmrahHistoryScreen} />
           <Stack.Screen name="Prohibitions" component={ProhibitionsScreen} />
@@ -48,7 +54,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="MonthTimetable" component={MonthTimetableScreen} />
           <Stack.Screen name="CalculationSettings" component={CalculationSettingsScreen} />
           <Stack.Screen name="Qibla" component={QiblaScreen} />
-          <Stack.Screen name="Tasbih" component={TasbihScreen} />
+          <Stack.Screen name="Tasbih" component={TasbihScreen} options={COUNTER_OPTIONS} />
           <Stack.Screen name="TasbihHistory" component={TasbihHistoryScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />

@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -20,7 +19,6 @@ import { usePersonalSupplications } from './use-personal-supplications';
 
 export function PersonalSupplicationsScreen(): ReactElement {
   const t = useTranslator();
-  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<PersonalSupplication>>(null);
   const [lastDeleted, setLastDeleted] = useState<PersonalSupplication | null>(null);
   const { status, supplications, draft, ...actions } = usePersonalSupplications();
@@ -87,7 +85,7 @@ export function PersonalSupplicationsScreen(): ReactElement {
           onEdit={(supplication) => actions.changeDraft(createDraft(supplication))}
         />
       )}
-      {draft && isFocused && (
+      {draft && (
         <SupplicationEditor
           draft={draft}
           onChange={actions.changeDraft}

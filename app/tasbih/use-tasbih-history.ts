@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { useActivateDoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { type AsyncResult, useAsyncResult } from '@/hooks/use-async-result';
 import { useAppDispatch } from '@/hooks/use-store';
 import type { TasbihSession } from '@/lib/tasbih/tasbih-session';
@@ -23,6 +24,7 @@ type TasbihHistory = {
 /** Reads the history once. A deletion hides its row instead of reading every session again. */
 export function useTasbihHistory(): TasbihHistory {
   const dispatch = useAppDispatch();
+  const activateDoubleTapGuard = useActivateDoubleTapGuard();
   const { result, reload } = useAsyncResult(useCallback(() => dispatch(readTasbihHistory()), [dispatch]));
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
   const [lastDeleted, setLastDeleted] = useState<TasbihSession | null>(null);
@@ -33,6 +35,7 @@ export function useTasbihHistory(): TasbihHistory {
   }, [result, deletedIds]);
 
   function deleteSession(session: TasbihSession): void {
+    activateDoubleTapGuard();
     dispatch(deletePastTasbihSession(session.id));
     setDeletedIds((ids) => [...ids, session.id]);
     setLastDeleted(session);

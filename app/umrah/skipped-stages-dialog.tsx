@@ -27,7 +27,6 @@ export function SkippedStagesDialog({ stages, onConfirm, onClose }: SkippedStage
       onClose={onClose}
       footer={
         <>
-          {/* Not the lowest button, where a double tap on the one that opened this dialog would land. */}
           <Button variant="danger" label={t('umrah.unfinished.confirm')} onPress={onConfirm} />
           {firstStage && (
             <Button
