@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { PressableScale, type PressableScaleProps } from '@/components/ui/pressable-scale';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme, useTranslator } from '@/hooks/use-appearance';
+import { LEFT_TO_RIGHT_MARK } from '@/lib/text/language';
 
 const WINDOW_HEIGHT_FRACTION = 0.15;
 
@@ -35,8 +36,14 @@ export function CountControls({
         hasPressHaptic={false}
         style={[styles.button, styles.increment, { backgroundColor: colors.primary }]}
       >
-        <AppText variant="display" color="onPrimary" writingDirection="ltr" maxScale={1}>
-          +1
+        <AppText
+          variant="display"
+          color="onPrimary"
+          writingDirection="ltr"
+          maxScale={1}
+          style={styles.symbol}
+        >
+          {`${LEFT_TO_RIGHT_MARK}+1`}
         </AppText>
         <AppText variant="label" color="onPrimary" align="center" maxScale={1.15}>
           {label}
@@ -64,6 +71,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.hero,
   },
-  increment: { flex: 1, paddingBottom: SPACING.sm },
+  increment: { flex: 1, paddingVertical: SPACING.xs },
+  // Digits have no descender, so the label moves up into the line's empty space.
+  symbol: { marginBottom: -SPACING.sm },
   undo: { minWidth: 84, gap: SPACING.xs },
 });

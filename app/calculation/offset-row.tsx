@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-appearance';
+import { LEFT_TO_RIGHT_MARK } from '@/lib/text/language';
 
 type OffsetRowProps = {
   title: string;
@@ -15,9 +16,6 @@ type OffsetRowProps = {
   increaseLabel: string;
   onChange(offset: number): void;
 };
-
-/** Keeps the sign to the left of the digits on Android, which ignores the `writingDirection` style. */
-const LEFT_TO_RIGHT_MARK = '\u200E';
 
 function formatOffset(offset: number): string {
   return `${LEFT_TO_RIGHT_MARK}${offset > 0 ? '+' : ''}${offset}`;

@@ -47,6 +47,31 @@ test('in full screen, a tap counts nothing and a hold counts one round', async (
   await expect(countArea).toHaveAccessibleName(/^1 of 7/);
 });
 
+test('in full screen, a hold counts although the finger drifts', async ({ page }) => {
+  await openPreview(page, '/voluntary-tawaf');
+  await pressButton(page, 'Full-screen counting');
+  const countArea = page.getByRole('button', { name: /Hold anywhere to count/ });
+  await countArea.hover({ position: { x: 200, y: 400 } });
+
+  await page.mouse.down();
+  await page.mouse.move(230, 520, { steps: 4 });
+
+  await expect(countArea).toHaveAccessibleName(/^1 of 7/);
+});
+
+test('dragging a sheet down closes it', async ({ page }) => {
+  await openPreview(page, '/umrah');
+  await pressButton(page, 'Start Umrah');
+  const title = page.getByRole('heading', { name: 'Start your Umrah?' });
+  await title.hover();
+
+  await page.mouse.down();
+  await page.mouse.move(100, 840, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
+});
+
 for (const lang of ['ar', 'en'] as const) {
   for (const tawafRoundCount of [3, 7]) {
     test(`the count, +1 and Undo fit 320x568 at the largest font: ${lang}, ${tawafRoundCount} rounds`, async ({
