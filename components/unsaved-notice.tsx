@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTranslator } from '@/hooks/use-appearance';
-import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectHasOverdueWrites } from '@/store/storage/storage-slice';
 
@@ -18,10 +18,5 @@ export function UnsavedNotice(): ReactElement | null {
 /** Speaks the notice. The root calls it once, because every mounted screen renders an UnsavedNotice. */
 export function useUnsavedAnnouncement(): void {
   const t = useTranslator();
-  const { screenReader } = useServices();
-  const hasOverdueWrites = useAppSelector(selectHasOverdueWrites);
-
-  useEffect(() => {
-    if (hasOverdueWrites) screenReader.announce(t('common.unsaved'));
-  }, [hasOverdueWrites, screenReader, t]);
+  useAnnouncement(useAppSelector(selectHasOverdueWrites) ? t('common.unsaved') : null);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-appearance';
 import { LEFT_TO_RIGHT_MARK } from '@/lib/text/language';
 
@@ -32,10 +33,11 @@ export function OffsetRow({
   onChange,
 }: OffsetRowProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(`${title} ${formatOffset(offset)}`);
 
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <AppText weight="medium">{title}</AppText>
         {subtitle && (
           <AppText variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch } from '@/hooks/use-store';
 import {
@@ -25,6 +26,8 @@ export function FlightTimeForm(): ReactElement {
     hours: error === 'invalidHours' ? t('miqat.flight.errors.invalidHours', FLIGHT_HOUR_RANGE) : null,
     minutes: error === 'invalidMinutes' ? t('miqat.flight.errors.invalidMinutes', FLIGHT_MINUTE_RANGE) : null,
   };
+  const formError = error === 'missingTime' ? t('miqat.flight.errors.missingTime') : null;
+  useAnnouncement(formError);
 
   function handleSubmit(): void {
     const result = parseFlightTime(texts.hours, texts.minutes);
@@ -53,9 +56,9 @@ export function FlightTimeForm(): ReactElement {
           </View>
         ))}
       </View>
-      {error === 'missingTime' && (
+      {formError && (
         <AppText role="alert" variant="caption" color="danger">
-          {t('miqat.flight.errors.missingTime')}
+          {formError}
         </AppText>
       )}
       <Button label={t('miqat.flight.start')} icon="bell-plus-outline" onPress={handleSubmit} />

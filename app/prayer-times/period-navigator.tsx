@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { useCardStyle } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import { type DateRange, getSupportedDateRange } from '@/lib/hijri/supported-date-range';
@@ -30,6 +31,7 @@ export function PeriodNavigator({
 }: PeriodNavigatorProps): ReactElement {
   const t = useTranslator();
   const supportedRange = getSupportedDateRange(useAppSelector(selectHijriOffsetDays));
+  useAnnouncement(title);
 
   return (
     <View style={[useCardStyle(), styles.navigator]}>
@@ -40,7 +42,7 @@ export function PeriodNavigator({
         disabled={period.firstDate <= supportedRange.firstDate}
         onPress={() => onSelectDate(addDays(period.firstDate, -1))}
       />
-      <View accessible aria-live="polite" style={styles.titles}>
+      <View accessible style={styles.titles}>
         <AppText variant="label" align="center" maxScale={1.15}>
           {title}
         </AppText>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTranslator } from '@/hooks/use-appearance';
 import type { RulingGroup, RulingRow } from '@/lib/content/prohibitions';
 
@@ -19,6 +20,8 @@ export function RulingList({ rows, onClearSearch }: RulingListProps): ReactEleme
   const t = useTranslator();
   const listRef = useRef<FlashListRef<RulingRow>>(null);
   const isGrouped = rows[0]?.type === 'heading';
+  const resultCountText = t('prohibitions.resultCount', { count: rows.length });
+  useAnnouncement(isGrouped ? null : resultCountText);
 
   function scrollToGroup(group: RulingGroup): void {
     const index = rows.findIndex((row) => row.type === 'heading' && row.group === group);
@@ -51,8 +54,8 @@ export function RulingList({ rows, onClearSearch }: RulingListProps): ReactEleme
           {isGrouped && <GroupShortcuts onSelect={scrollToGroup} />}
           {isGrouped && <Notice message={t('prohibitions.forgettingNotice')} />}
           {!isGrouped && rows.length > 0 && (
-            <AppText variant="caption" color="textSecondary" aria-live="polite">
-              {t('prohibitions.resultCount', { count: rows.length })}
+            <AppText variant="caption" color="textSecondary">
+              {resultCountText}
             </AppText>
           )}
         </View>

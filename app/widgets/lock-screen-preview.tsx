@@ -37,7 +37,7 @@ export function LockScreenPreview({ entry, locationName }: WidgetPreview): React
         {...DARK_THEME.background}
         accessible
         role="img"
-        aria-label={`${t('widgets.gallery.lockScreen')}. ${description}`}
+        accessibilityLabel={`${t('widgets.gallery.lockScreen')}. ${description}`}
         style={styles.wallpaper}
       >
         <PrayerLine entry={entry} />

@@ -41,8 +41,8 @@ export function LoadingState(): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+    <View accessible aria-label={t('common.loading')} aria-busy style={styles.container}>
+      <ActivityIndicator size="large" color={colors.accent} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { AppText } from './app-text';
 import { InputBox } from './input-box';
@@ -15,6 +16,7 @@ type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

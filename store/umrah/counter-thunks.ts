@@ -1,6 +1,12 @@
 import uuid from 'react-native-uuid';
 
-import { appendRound, markLastRoundUndone, type RoundLog, ROUNDS_PER_RITE } from '@/lib/umrah/round-logs';
+import {
+  appendRound,
+  isLastCountRapid,
+  markLastRoundUndone,
+  type RoundLog,
+  ROUNDS_PER_RITE,
+} from '@/lib/umrah/round-logs';
 import type { CountedStage, CounterId } from '@/lib/umrah/stage';
 import { addRound, type UmrahSession, undoAllRounds, undoLastRound } from '@/lib/umrah/umrah-session';
 import { getTranslator } from '@/locales/get-translator';
@@ -9,7 +15,7 @@ import { selectSettings } from '@/store/settings/settings-slice';
 import type { AppThunk } from '@/store/store-types';
 
 import { updateSession } from './session-thunks';
-import { selectRoundCount } from './umrah-selectors';
+import { selectRoundCount, selectRoundLogs } from './umrah-selectors';
 import { selectVoluntaryTawafLogs, voluntaryTawafChanged } from './umrah-slice';
 
 /** One operation, for a stage of the session and for the voluntary Tawaf. */
@@ -31,7 +37,9 @@ function updateCounter(counterId: CounterId, transition: CounterTransition): App
     const count = selectRoundCount(getState(), counterId);
     if (count === previousCount) return false;
     const t = getTranslator(selectSettings(getState()).lang);
-    services.screenReader.announce(t('counter.progress', { count }));
+    const progress = t('counter.progress', { count });
+    const isRapid = isLastCountRapid(selectRoundLogs(getState(), counterId));
+    services.screenReader.announce(isRapid ? `${progress}. ${t('counter.rapid.message')}` : progress);
     return true;
   };
 }

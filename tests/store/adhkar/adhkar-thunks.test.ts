@@ -173,3 +173,11 @@ test('without a location no window is current, and counting still works', async 
   expect(getPeriod(app).currentWindow).toBeNull();
   expect(getCount(app, 'evening', IKHLAS)).toBe(1);
 });
+
+test('a count is announced to screen readers', async () => {
+  const { store, services } = await openTestStore();
+
+  store.dispatch(countAdhkarItem('evening', IKHLAS));
+
+  expect(services.screenReader.announcements).toEqual(['1 of 3']);
+});

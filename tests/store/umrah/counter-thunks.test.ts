@@ -64,6 +64,17 @@ test("every change of the count is announced in the app's language", async () =>
   expect(services.screenReader.announcements).toEqual(['أتممت 3 أشواط من 7', 'أتممت شوطين من 7']);
 });
 
+test('a count within seconds of the previous one is announced with a warning', async () => {
+  const { store, services } = await openAtTawafCount(2);
+
+  store.dispatch(countRound('tawaf'));
+  store.dispatch(countRound('tawaf'));
+
+  expect(services.screenReader.announcements.at(-1)).toBe(
+    '4 of 7 rounds completed. Two rounds were counted within seconds.',
+  );
+});
+
 test('undo leaves a completed session unchanged', async () => {
   const session = createCompletedSession();
   const { store, storedTexts } = await openTestStore({ records: { 'umrah/current': session } });
