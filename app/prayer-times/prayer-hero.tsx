@@ -7,11 +7,13 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { DARK_THEME } from '@/constants/theme';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useNextPrayer } from '@/hooks/use-next-prayer';
+import { useNow } from '@/hooks/use-now';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
 import { areDefaultOptions } from '@/lib/prayer-times/calculation-options';
 import { findFastingDay } from '@/lib/prayer-times/find-fasting-day';
 import { getCalculationLabel } from '@/lib/prayer-times/get-calculation-label';
+import { MS_PER_MINUTE } from '@/lib/time/units';
 import { selectCalculationOptions } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
 
@@ -26,10 +28,11 @@ export function PrayerHero(): ReactElement | null {
   const nextPrayer = useNextPrayer();
   const getPrayerDay = useAppSelector(selectPrayerDayCalculator);
   const options = useAppSelector(selectCalculationOptions);
+  const nowMs = useNow(MS_PER_MINUTE);
   if (!nextPrayer || !getPrayerDay) return null;
 
   const prayerDay = getPrayerDay(today);
-  const fastingDay = findFastingDay(getPrayerDay, nextPrayer, options.hijriOffsetDays);
+  const fastingDay = findFastingDay(prayerDay, options, nowMs);
 
   return (
     <HeroCard contentStyle={styles.content}>
