@@ -19,6 +19,8 @@ import { resetRounds } from '@/store/umrah/counter-thunks';
 
 import { RapidCountNotice } from './rapid-count-notice';
 
+const CLOSING_SUPPLICATION_IDS = { tawaf: 'maqam-ibrahim', sai: 'dhikr-safa-marwah' };
+
 function useNextAction(counterId: CounterId): LabeledAction {
   const t = useTranslator();
   const navigation = useNavigation();
@@ -75,7 +77,7 @@ export function CompletionSheet({ counterId }: { counterId: CounterId }): ReactE
         <RapidCountNotice counterId={counterId} hasActions={false} />
         {isNarrow && stage === 'tawaf' && <StepOverview counterId={counterId} />}
         <GuidanceList items={listStepsAfterRounds(counterId)} />
-        {stage === 'tawaf' && <SupplicationCard supplication={getSupplication('maqam-ibrahim')} isCompact />}
+        <SupplicationCard supplication={getSupplication(CLOSING_SUPPLICATION_IDS[stage])} isCompact />
       </ScrollView>
       <Button {...nextAction} style={styles.action} />
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SaiOrderWarning } from '@/components/umrah/sai-order-warning';
+import { UnfinishedUmrahNotice } from '@/components/umrah/unfinished-umrah-notice';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import type { CounterId } from '@/lib/umrah/stage';
@@ -29,6 +30,7 @@ export function RoundInProgress({ counterId, roundCount }: RoundInProgressProps)
       <RoundHeading counterId={counterId} />
       <RapidCountNotice counterId={counterId} />
       <UpcomingPrayerNotice />
+      {counterId !== 'voluntary-tawaf' && <UnfinishedUmrahNotice />}
       {counterId === 'sai' && <SaiOrderWarning />}
       {isMarkedDone && <Notice message={t('counter.markedDone')} />}
       <RoundHints counterId={counterId} round={roundCount + 1} />

@@ -8,19 +8,21 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { isCountedStage, type Stage } from '@/lib/umrah/stage';
 import { listUnfinishedStagesBefore } from '@/lib/umrah/stage-progress';
 import { countCompletedRounds } from '@/lib/umrah/umrah-session';
-import { completeStage } from '@/store/umrah/session-thunks';
+import { completeIhramAtSessionStart, completeStage } from '@/store/umrah/session-thunks';
 import { selectActiveSession } from '@/store/umrah/umrah-selectors';
 
 import { SkippedStagesDialog } from './skipped-stages-dialog';
 import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 
-/** Asks first when no session is active, when the count is partial, or when Tahallul would skip a stage. */
+/** Asks first when no session is active, when fewer than seven rounds are counted, or when Tahallul would skip a stage. */
 export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {
   const t = useTranslator();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectActiveSession);
-  const [question, setQuestion] = useState<'start' | 'partial-count' | 'skipped-stages' | null>(null);
+  const [question, setQuestion] = useState<
+    'start' | 'partial-count' | 'unmarked-ihram' | 'skipped-stages' | null
+  >(null);
   const stageName = t(`umrah.stages.${stage}`);
   const roundCount = session && isCountedStage(stage) ? countCompletedRounds(session, stage) : 0;
   const skippedStages = session && stage === 'tahallul' ? listUnfinishedStagesBefore(session, stage) : [];
@@ -34,12 +36,18 @@ export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {
     dispatch(completeStage(stage));
     if (stage !== 'tahallul') return;
     navigation.dispatch(StackActions.popTo('MainTabs', { screen: 'UmrahGuide' }));
-    if (skippedStages.length === 0) navigation.navigate('UmrahCompletion');
+    if (question !== 'skipped-stages') navigation.navigate('UmrahCompletion');
+  }
+
+  function markIhramAndTahallulDone(): void {
+    dispatch(completeIhramAtSessionStart());
+    markDone();
   }
 
   function handlePress(): void {
     if (!session) setQuestion('start');
-    else if (roundCount > 0) setQuestion('partial-count');
+    else if (isCountedStage(stage)) setQuestion('partial-count');
+    else if (skippedStages.length === 1 && skippedStages[0] === 'ihram') setQuestion('unmarked-ihram');
     else if (skippedStages.length > 0) setQuestion('skipped-stages');
     else markDone();
   }
@@ -53,8 +61,8 @@ export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {
         onPress={handlePress}
       />
       {question === 'start' && (
-        // Tahallul would end the new session at once, with three stages skipped.
-        <StartUmrahSheet onStarted={stage === 'tahallul' ? undefined : markDone} onClose={closeQuestion} />
+        // In a new session, any later stage needs a question of its own.
+        <StartUmrahSheet onStarted={stage === 'ihram' ? markDone : undefined} onClose={closeQuestion} />
       )}
       {question === 'partial-count' && (
         <ConfirmDialog
@@ -62,6 +70,15 @@ export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {
           message={t('umrah.partialCount.message', { roundCount, stage: stageName })}
           confirmLabel={t('umrah.partialCount.confirm')}
           onConfirm={markDone}
+          onCancel={closeQuestion}
+        />
+      )}
+      {question === 'unmarked-ihram' && (
+        <ConfirmDialog
+          title={t('umrah.unmarkedIhram.title')}
+          message={t('umrah.unmarkedIhram.message')}
+          confirmLabel={t('umrah.unmarkedIhram.confirm')}
+          onConfirm={markIhramAndTahallulDone}
           onCancel={closeQuestion}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { UnfinishedUmrahNotice } from '@/components/umrah/unfinished-umrah-notice';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import { isCountedStage } from '@/lib/umrah/stage';
@@ -25,6 +26,7 @@ export function UmrahSummaryCard(): ReactElement {
     return (
       <Card>
         <SummaryHeading title={t('umrah.summary.idleTitle')} subtitle={t('umrah.summary.idleMessage')} />
+        <UnfinishedUmrahNotice />
         <StartUmrahButton label={t('umrah.start')} />
       </Card>
     );

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useTranslator } from '@/hooks/use-appearance';
-import { useAppDispatch, useAppSelector, useSetting } from '@/hooks/use-store';
-import { reopenUmrah, startUmrah } from '@/store/umrah/session-thunks';
-import { selectHasEndedUnfinished } from '@/store/umrah/umrah-selectors';
+import { useAppDispatch, useSetting } from '@/hooks/use-store';
+import { startUmrah } from '@/store/umrah/session-thunks';
 
 import { PilgrimQuestion } from './pilgrim-question';
+import { UnfinishedUmrahNotice } from './unfinished-umrah-notice';
 
 type StartUmrahSheetProps = {
   /** Called after `onClose` when a new session was started, but not when the last one was reopened. */
@@ -22,7 +21,6 @@ export function StartUmrahSheet({ onStarted, onClose }: StartUmrahSheetProps): R
   const t = useTranslator();
   const dispatch = useAppDispatch();
   const pilgrim = useSetting('pilgrim');
-  const hasEndedUnfinished = useAppSelector(selectHasEndedUnfinished);
 
   function startSession(): void {
     dispatch(startUmrah());
@@ -30,20 +28,9 @@ export function StartUmrahSheet({ onStarted, onClose }: StartUmrahSheetProps): R
     onStarted?.();
   }
 
-  function reopenSession(): void {
-    dispatch(reopenUmrah());
-    onClose();
-  }
-
   return (
     <Sheet title={t('umrah.startSheet.title')} onClose={onClose}>
-      {hasEndedUnfinished && (
-        <Notice
-          icon="history"
-          message={t('umrah.startSheet.unfinishedMessage')}
-          actions={[{ label: t('umrah.reopen'), onPress: reopenSession }]}
-        />
-      )}
+      <UnfinishedUmrahNotice onReopened={onClose} />
       {pilgrim === null ? (
         <PilgrimQuestion onAnswered={startSession} />
       ) : (

@@ -70,8 +70,14 @@ export const umrah = {
   },
   partialCount: {
     title: 'Have you completed all seven?',
-    message: 'The counter shows {{roundCount}} of 7. Mark {{stage}} as done only if you completed the rest.',
+    message: 'The counter shows {{roundCount}} of 7. Mark {{stage}} as done only if you completed them all.',
     confirm: 'Yes, all seven',
+  },
+  unmarkedIhram: {
+    title: 'Did you enter Ihram before Tawaf?',
+    message:
+      'Ihram is not marked as done. If you did not make the intention for Umrah before Tawaf, ask a scholar.',
+    confirm: 'Yes, complete my Umrah',
   },
   unfinished: {
     title: 'Some stages are not done',

@@ -57,7 +57,7 @@ test('Tahallul with unfinished stages', async ({ open, capture, page, t }) => {
   await capture('umrah-unfinished-dialog');
   await page.getByRole('button', { name: t('umrah.unfinished.confirm') }).click();
   await capture('umrah-guide-unfinished');
-  await page.getByTestId('start-umrah').click();
+  await page.getByRole('button', { name: t('umrah.startNew') }).click();
   await capture('umrah-start-or-reopen');
 });
 
@@ -94,3 +94,14 @@ for (const [name, storage] of [
     await capture(`umrah-history-${name}`);
   });
 }
+
+test('Tahallul with Ihram unmarked', async ({ open, capture, page, t }) => {
+  await open('/umrah/tahallul', {
+    records: { 'umrah/current': createSession({ tawafRoundCount: 7, saiRoundCount: 7 }) },
+  });
+  await capture('umrah-tahallul');
+  await page
+    .getByRole('button', { name: t('umrah.detail.markDone', { stage: t('umrah.stages.tahallul') }) })
+    .click();
+  await capture('umrah-unmarked-ihram');
+});

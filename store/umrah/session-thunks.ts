@@ -44,6 +44,11 @@ export function completeStage(stage: Stage): AppThunk {
   return updateSession((session, nowMs) => markStageDone(session, stage, nowMs));
 }
 
+/** For an Ihram that the pilgrim confirms only at the end. */
+export function completeIhramAtSessionStart(): AppThunk {
+  return updateSession((session) => markStageDone(session, 'ihram', Date.parse(session.startedAt)));
+}
+
 export function reopenStage(stage: Stage): AppThunk {
   return updateSession((session) => unmarkStageDone(session, stage));
 }

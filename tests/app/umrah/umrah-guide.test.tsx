@@ -43,13 +43,33 @@ test('a done stage can be unmarked', async () => {
   expect(getButton('Mark Ihram as done')).toBeOnTheScreen();
 });
 
-test('marking Tawaf done at 4 asks about the other rounds', async () => {
-  await openWithSession('/umrah/tawaf', createSession({ tawafRoundCount: 4 }));
+test.each([0, 4])('marking Tawaf done at %i asks about the other rounds', async (tawafRoundCount) => {
+  await openWithSession('/umrah/tawaf', createSession({ tawafRoundCount }));
 
   await pressButton('Mark Tawaf as done');
 
-  expect(screen.getByText(/The counter shows 4 of 7/)).toBeOnTheScreen();
+  expect(screen.getByText(`The counter shows ${tawafRoundCount} of 7`, { exact: false })).toBeOnTheScreen();
 });
+
+test('confirming an Ihram that was never marked completes the Umrah', async () => {
+  await openWithSession('/umrah/tahallul', createSession({ tawafRoundCount: 7, saiRoundCount: 7 }));
+
+  await pressButton('Mark Tahallul as done');
+  await pressButton('Yes, complete my Umrah');
+
+  expect(screen.getByText('The prohibitions of Ihram have ended.')).toBeOnTheScreen();
+});
+
+test.each(['/home', '/umrah/sai/counter'])(
+  '%s offers to reopen an Umrah that ended unfinished',
+  async (path) => {
+    await openWithSession(path, createCompletedSession({ saiRoundCount: 3 }));
+
+    await pressButton('Reopen this Umrah');
+
+    expect(screen.queryByText(/ended with unfinished stages/)).toBeNull();
+  },
+);
 
 test('Tahallul with unfinished stages names them and leads to the first', async () => {
   await openWithSession('/umrah/tahallul', createSession({ tawafRoundCount: 7 }));
