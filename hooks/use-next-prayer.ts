@@ -10,11 +10,17 @@ import {
 import { useNow } from './use-now';
 import { useAppSelector } from './use-store';
 
-/** Returns null without a location. Prayers start on whole minutes, so the caller re-renders once a minute. */
-export function useNextPrayer(): NextPrayer | null {
+/**
+ * Returns null without a location. A prayer remains the next one for `gracePeriodMs` after it starts.
+ * Prayers start on whole minutes, so the caller re-renders once a minute.
+ */
+export function useNextPrayer(gracePeriodMs = 0): NextPrayer | null {
   const getPrayerDay = useAppSelector(selectPrayerDayCalculator);
   const tz = useAppSelector(selectDisplayTimeZone);
-  const nowMs = useNow(MS_PER_MINUTE);
+  const afterMs = useNow(MS_PER_MINUTE) - gracePeriodMs;
 
-  return useMemo(() => getPrayerDay && findNextPrayer(getPrayerDay, tz, nowMs), [getPrayerDay, tz, nowMs]);
+  return useMemo(
+    () => getPrayerDay && findNextPrayer(getPrayerDay, tz, afterMs),
+    [getPrayerDay, tz, afterMs],
+  );
 }

@@ -18,6 +18,7 @@ import { CounterDial } from './counter-dial';
 import { CounterHeader } from './counter-header';
 import { FullScreenCounter } from './full-screen-counter';
 import { RoundInProgress } from './round-in-progress';
+import { StaleTawafQuestion } from './stale-tawaf-question';
 
 export function CounterView({ counterId }: { counterId: CounterId }): ReactElement {
   const t = useTranslator();
@@ -83,6 +84,7 @@ export function CounterView({ counterId }: { counterId: CounterId }): ReactEleme
       </Screen>
       {/* Outside Screen, whose content remounts at round 7. */}
       {overlay === 'full-screen' && <FullScreenCounter counterId={counterId} onExit={closeOverlay} />}
+      {overlay === null && counterId === 'voluntary-tawaf' && <StaleTawafQuestion />}
       {overlay === 'start' && <StartUmrahSheet onClose={closeOverlay} />}
       {overlay === 'start-and-count' && <StartUmrahSheet onStarted={incrementCount} onClose={closeOverlay} />}
     </>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AdhkarShortcut } from '@/app/adhkar/adhkar-shortcut';
 import { AlertPermissionCard } from '@/app/alerts/alert-permission-card';
 import { OfficialTimesOffer } from '@/app/calculation/official-times-offer';
+import { VoluntaryTawafCard } from '@/app/counter/voluntary-tawaf-card';
 import { PrayerHero } from '@/app/prayer-times/prayer-hero';
 import { UmrahSummaryCard } from '@/app/umrah/umrah-summary-card';
 import { LocationNotice } from '@/components/location-notice';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
       <PrayerHero />
       <LocationNotice />
       <OfficialTimesOffer />
+      <VoluntaryTawafCard />
       <UmrahSummaryCard />
       <AdhkarShortcut />
       <HomeShortcuts />

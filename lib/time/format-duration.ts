@@ -1,10 +1,13 @@
 import type { Translator } from '@/locales/get-translator';
 
 import { padTwoDigits } from './pad-two-digits';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from './units';
+import { MINUTES_PER_HOUR, MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from './units';
+
+/** A shorter duration keeps its hours and minutes, which a two-day journey needs. */
+const MIN_DAY_COUNT = 3;
 
 /**
- * Formats whole hours and minutes, rounded down: "1 hour 42 minutes". The Arabic text is in the genitive,
+ * Formats whole days, or whole hours and minutes, rounded down: "1 hour 42 minutes". The Arabic text is in the genitive,
  * so that it can follow a preposition.
  */
 export function formatDuration(durationMs: number, t: Translator): string {
@@ -12,6 +15,8 @@ export function formatDuration(durationMs: number, t: Translator): string {
   if (totalMinutes < 1) {
     return t('calendar.duration.lessThanMinute');
   }
+  const dayCount = Math.floor(durationMs / MS_PER_DAY);
+  if (dayCount >= MIN_DAY_COUNT) return t('calendar.duration.days', { count: dayCount });
 
   const hourCount = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minuteCount = totalMinutes % MINUTES_PER_HOUR;

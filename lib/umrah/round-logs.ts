@@ -1,12 +1,15 @@
 import * as v from 'valibot';
 
 import { FIRST_TABLE_DATE, LAST_TABLE_DATE } from '@/lib/hijri/hijri-table';
+import { MS_PER_HOUR } from '@/lib/time/units';
 
 export const ROUNDS_PER_RITE = 7;
 
 export const ROUND_NUMBERS = Array.from({ length: ROUNDS_PER_RITE }, (_, index) => index + 1);
 
 const RAPID_COUNT_INTERVAL_MS = 10_000;
+/** Longer than a Friday prayer or any other interruption after which a Tawaf is resumed. */
+const STALE_COUNT_AGE_MS = 3 * MS_PER_HOUR;
 
 export const hijriRangeTimestampSchema = v.pipe(
   v.string(),
@@ -79,4 +82,11 @@ export function isLastCountRapid(logs: RoundLog[]): boolean {
   const [previousRound, lastRound] = listCompletedRounds(logs).slice(-2);
   if (!previousRound || !lastRound || lastRound !== logs.at(-1)) return false;
   return Math.abs(Date.parse(lastRound.at) - Date.parse(previousRound.at)) <= RAPID_COUNT_INTERVAL_MS;
+}
+
+/** Classifies a count of 1 to 6 by the age of its last round. Returns null at 0 and at 7. */
+export function getPartialCountState(logs: RoundLog[], nowMs: number): 'recent' | 'stale' | null {
+  const lastRound = findLastRound(logs);
+  if (!lastRound || lastRound.round === ROUNDS_PER_RITE) return null;
+  return nowMs - Date.parse(lastRound.at) < STALE_COUNT_AGE_MS ? 'recent' : 'stale';
 }

@@ -42,6 +42,12 @@ export const calendar = {
   },
   duration: {
     lessThanMinute: 'أقل من دقيقة',
+    days_zero: '{{count}} يوم',
+    days_one: 'يوم',
+    days_two: 'يومين',
+    days_few: '{{count}} أيام',
+    days_many: '{{count}} يومًا',
+    days_other: '{{count}} يوم',
     hours_zero: '{{count}} ساعة',
     hours_one: 'ساعة',
     hours_two: 'ساعتين',

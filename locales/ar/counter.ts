@@ -41,9 +41,15 @@ export const counter = {
     confirm: 'صفّر العدّاد',
     cancel: 'أبقِ العدد',
   },
+  stale: {
+    title: 'هل هذا طواف جديد؟',
+    message: 'ما زال في العدّاد {{roundCount}} من 7 منذ أكثر من ثلاث ساعات.',
+    confirm: 'نعم، ابدأ من الصفر',
+  },
   rapid: { message: 'سُجّل شوطان خلال ثوانٍ.', undo: 'ألغِ الأخير', dismiss: 'العدد صحيح' },
   upcomingPrayer: {
     title: '{{prayer}} بعد {{duration}}',
+    startedTitle: 'دخل وقت {{prayer}}',
     message: 'صلِّ إذا أقيمت الصلاة، ثم أكمل من موضعك. أشواطك محفوظة.',
   },
   fullScreen: {

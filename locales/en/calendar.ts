@@ -42,6 +42,8 @@ export const calendar = {
   },
   duration: {
     lessThanMinute: 'less than a minute',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
     minutes_one: '{{count}} minute',

@@ -29,6 +29,11 @@ export const counter = {
     confirm: 'Reset to 0',
     cancel: 'Keep my count',
   },
+  stale: {
+    title: 'Is this a new Tawaf?',
+    message: 'The counter still shows {{roundCount}} of 7 from more than three hours ago.',
+    confirm: 'Yes, start from 0',
+  },
   rapid: {
     message: 'Two rounds were counted within seconds.',
     undo: 'Undo one',
@@ -36,6 +41,7 @@ export const counter = {
   },
   upcomingPrayer: {
     title: '{{prayer}} in {{duration}}',
+    startedTitle: 'It is time for {{prayer}}',
     message: 'Pray when it starts, then resume at the same spot. Your count is kept.',
   },
   fullScreen: {

@@ -49,3 +49,12 @@ test('voluntary Tawaf with failing storage', async ({ open, capture, page }) => 
   await page.getByTestId('round-increment').click();
   await capture('counter-voluntary-unsaved');
 });
+
+test('an interrupted voluntary Tawaf', async ({ open, capture, scroll }) => {
+  const records = { 'umrah/voluntary-tawaf': createSession({ tawafRoundCount: 3 }).roundLogs.tawaf };
+  await open('/home', { records, now: '2027-01-15T06:00:00Z' });
+  await scroll(0.3);
+  await capture('home-voluntary-tawaf');
+  await open('/voluntary-tawaf', { records, now: '2027-01-20T06:00:00Z' });
+  await capture('counter-voluntary-stale');
+});

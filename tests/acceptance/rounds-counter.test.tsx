@@ -112,6 +112,12 @@ test('the next prayer appears once it is less than 20 minutes away', async () =>
   expect(screen.getByText('Maghrib in 19 minutes')).toBeOnTheScreen();
 });
 
+test('the prayer notice stays from the adhan until the congregation', async () => {
+  await openTawafCounter(3, { now: '2027-01-15T18:05:00+03:00' });
+
+  expect(screen.getByText('It is time for Maghrib')).toBeOnTheScreen();
+});
+
 test('the display stays on under My supplications, until the counter closes', async () => {
   const { services } = await openTawafCounter(3);
 
@@ -134,6 +140,29 @@ test("a voluntary Tawaf ends without offering Sa'i", async () => {
 
   expect(getButton('Start another Tawaf')).toBeEnabled();
   expect(screen.queryByText(/Sa‘i/)).toBeNull();
+});
+
+describe('a voluntary Tawaf left at 3 at 08:15', () => {
+  const records = { 'umrah/voluntary-tawaf': createSession({ tawafRoundCount: 3 }).roundLogs.tawaf };
+
+  test('is continued from Home an hour later', async () => {
+    await renderApp({ records, now: '2027-01-15T09:15+03:00' });
+
+    await pressButton('Continue Tawaf');
+
+    expectCount(3);
+  });
+
+  test.each([
+    ['Yes, start from 0', 0],
+    ['Keep my count', 3],
+  ])('asks the next day whether this is a new Tawaf: "%s" gives %i', async (answer, expectedCount) => {
+    await renderApp({ path: '/voluntary-tawaf', records, now: '2027-01-16T09:15+03:00' });
+
+    await pressButton(answer);
+
+    expectCount(expectedCount);
+  });
 });
 
 describe('full-screen counting', () => {

@@ -41,6 +41,9 @@ test.each([
   [120, 'ar', 'ساعتين'],
   [181, 'ar', '3 ساعات ودقيقة'],
   [102.9, 'en', '1 hour 42 minutes'],
+  [2890, 'en', '48 hours 10 minutes'],
+  [84_959, 'en', '58 days'],
+  [4320, 'ar', '3 أيام'],
 ])('%d minutes in %s read "%s"', (minuteCount, language, expected) => {
   expect(formatDuration(minuteCount * MS_PER_MINUTE, getTranslator(language))).toBe(expected);
 });
