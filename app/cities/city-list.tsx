@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -23,7 +22,6 @@ function getItemKey(item: PickerItem): string {
 export function CityList({ query, onSelectCity, onLocated }: CityListProps): ReactElement {
   const t = useTranslator();
   const language = useLanguage();
-  const listRef = useRef<FlashListRef<PickerItem>>(null);
   const items = useMemo(() => listPickerItems(query), [query]);
   const isGroupedByRegion = items[0]?.type === 'region';
 
@@ -38,7 +36,7 @@ export function CityList({ query, onSelectCity, onLocated }: CityListProps): Rea
 
   return (
     <SearchResultList
-      ref={listRef}
+      query={query}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -30,7 +30,7 @@ export function ProhibitionsScreen(): ReactElement {
         </>
       }
     >
-      <RulingList rows={rows} onClearSearch={() => setQuery('')} />
+      <RulingList query={query} rows={rows} onClearSearch={() => setQuery('')} />
     </Screen>
   );
 }

@@ -14,9 +14,9 @@ import { GroupShortcuts } from './group-shortcuts';
 import { RulingCard } from './ruling-card';
 import { SearchResultList } from '@/components/ui/search-result-list';
 
-type RulingListProps = { rows: RulingRow[]; onClearSearch(): void };
+type RulingListProps = { query: string; rows: RulingRow[]; onClearSearch(): void };
 
-export function RulingList({ rows, onClearSearch }: RulingListProps): ReactElement {
+export function RulingList({ query, rows, onClearSearch }: RulingListProps): ReactElement {
   const t = useTranslator();
   const listRef = useRef<FlashListRef<RulingRow>>(null);
   const isGrouped = rows[0]?.type === 'heading';
@@ -45,6 +45,7 @@ export function RulingList({ rows, onClearSearch }: RulingListProps): ReactEleme
   return (
     <SearchResultList
       ref={listRef}
+      query={query}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (row.type === 'ruling' ? row.ruling.id : `heading-${row.group}`)}

@@ -1,29 +1,23 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import { SPACING } from '@/constants/layout';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
-type SearchResultListProps<Item> = FlashListProps<Item> & { ref: RefObject<FlashListRef<Item> | null> };
+type SearchResultListProps<Item> = FlashListProps<Item> & { query: string; ref?: Ref<FlashListRef<Item>> };
 
-/** The list under a SearchField. It scrolls to the top whenever the identity of `data` changes. */
-export function SearchResultList<Item>({
-  ref,
-  data,
-  ...listProps
-}: SearchResultListProps<Item>): ReactElement {
+/**
+ * The list under a SearchField. Each query mounts a new list, which starts at the top and has its rows in
+ * ranking order; recycled rows would keep their previous order for a screen reader.
+ */
+export function SearchResultList<Item>({ query, ...listProps }: SearchResultListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
-
-  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [ref, data]);
 
   return (
     <FlashList
-      ref={ref}
-      data={data}
+      key={query}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      // Otherwise the list follows a row that moves down when the results change.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomInset }}
       {...listProps}
     />
