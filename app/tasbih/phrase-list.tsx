@@ -9,9 +9,9 @@ import { useLanguage, useTranslator } from '@/hooks/use-appearance';
 import { useAppSelector } from '@/hooks/use-store';
 import { getSpokenPhrase, PRESET_PHRASES } from '@/lib/tasbih/tasbih-phrases';
 import { selectCustomPhrase, selectTasbihCounter } from '@/store/tasbih/tasbih-slice';
+import { CheckIndicator } from '@/components/ui/check-indicator';
 
 import { PhraseText } from './phrase-text';
-import { CheckIndicator } from '@/components/ui/check-indicator';
 
 export function PhraseList({ onChoose }: { onChoose(phrase: string): void }): ReactElement {
   const t = useTranslator();

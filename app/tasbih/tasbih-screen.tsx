@@ -56,16 +56,16 @@ export function TasbihScreen(): ReactElement {
         <View style={styles.options}>
           <TargetPicker />
           <TasbihResetButton />
-          {toastTarget !== null && (
-            <View style={styles.toast}>
-              <Toast
-                message={t('tasbih.targetReached', { target: toastTarget })}
-                onDismiss={() => setToastTarget(null)}
-              />
-            </View>
-          )}
         </View>
         <TasbihRing onCount={handleCount} />
+        {toastTarget !== null && (
+          <View style={styles.toast}>
+            <Toast
+              message={t('tasbih.targetReached', { target: toastTarget })}
+              onDismiss={() => setToastTarget(null)}
+            />
+          </View>
+        )}
       </View>
     </Screen>
   );
@@ -74,6 +74,6 @@ export function TasbihScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   options: { flexDirection: 'row', gap: SPACING.sm },
-  // Above the ring, because at the bottom it would hide the count on a small phone.
-  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  // Over the phrase, where it hides neither the count nor Reset.
+  toast: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg, pointerEvents: 'none' },
 });
