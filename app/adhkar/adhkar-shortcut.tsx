@@ -6,11 +6,11 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { useTranslator } from '@/hooks/use-appearance';
 import type { AdhkarWindow } from '@/lib/adhkar/adhkar-window';
+import { CardHeading } from '@/components/ui/card-heading';
 
 import { useAdhkarPeriod } from './use-adhkar-period';
 import { useWindowProgress } from './use-window-progress';
 import { WINDOW_ROUTES } from './window-routes';
-import { CardHeading } from '@/components/ui/card-heading';
 
 const WINDOW_ICONS: Record<AdhkarWindow, IconName> = { morning: 'weather-sunny', evening: 'weather-night' };
 

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useClockFormat } from '@/hooks/use-clock-format';
 import { useAppSelector } from '@/hooks/use-store';
+import { useToday } from '@/hooks/use-today';
 import type { AdhkarSession } from '@/lib/adhkar/adhkar-progress';
 import { getAdhkarWindowRange } from '@/lib/adhkar/adhkar-window';
 import { formatClockTime } from '@/lib/time/format-clock-time';
@@ -12,17 +13,23 @@ import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-sel
 export function WindowTimes({ session }: { session: AdhkarSession }): ReactElement | null {
   const t = useTranslator();
   const clockFormat = useClockFormat();
-  const prayerDay = useAppSelector(selectPrayerDayCalculator)?.(session.date);
-  if (!prayerDay) return null;
+  const today = useToday();
+  const getPrayerDay = useAppSelector(selectPrayerDayCalculator);
+  if (!getPrayerDay) return null;
 
-  const { startMs, endMs } = getAdhkarWindowRange(prayerDay, session.window);
+  const { startMs, endMs } = getAdhkarWindowRange(getPrayerDay(session.date), session.window);
+  const isMorningBeforeFajr = session.window === 'morning' && session.date < today;
 
   return (
     <AppText variant="caption" color="textSecondary" align="center">
-      {t('adhkar.windowTimes', {
-        start: formatClockTime(startMs, clockFormat),
-        end: formatClockTime(endMs, clockFormat),
-      })}
+      {isMorningBeforeFajr
+        ? t('adhkar.restartsAtFajr', {
+            time: formatClockTime(Date.parse(getPrayerDay(today).fajr), clockFormat),
+          })
+        : t('adhkar.windowTimes', {
+            start: formatClockTime(startMs, clockFormat),
+            end: formatClockTime(endMs, clockFormat),
+          })}
     </AppText>
   );
 }

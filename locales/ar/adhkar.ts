@@ -3,6 +3,7 @@ export const adhkar = {
   tabs: { morning: 'الصباح', evening: 'المساء' },
   windowTitles: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
   windowTimes: 'الوقت المقترح من {{start}} إلى {{end}}',
+  restartsAtFajr: 'يبدأ عدّ اليوم عند الفجر، {{time}}',
   now: 'الآن',
   currentTab: '{{label}}، وقتها الآن',
   fraction: '{{done}} من {{total}}',

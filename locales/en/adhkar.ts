@@ -3,6 +3,7 @@ export const adhkar = {
   tabs: { morning: 'Morning', evening: 'Evening' },
   windowTitles: { morning: 'Morning adhkar', evening: 'Evening adhkar' },
   windowTimes: 'Suggested time: {{start}} to {{end}}',
+  restartsAtFajr: 'Today’s count starts at Fajr, {{time}}',
   now: 'Now',
   currentTab: '{{label}}, now',
   fraction: '{{done}} of {{total}}',

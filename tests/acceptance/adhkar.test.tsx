@@ -72,3 +72,9 @@ test('undo after the last repetition reopens the item and cancels the advance', 
   expect(screen.getByText('0 of 23 done')).toBeOnTheScreen();
   expect(scrollTo).not.toHaveBeenCalled();
 });
+
+test('before Fajr, the morning list says when the count of the new day starts', async () => {
+  await renderApp({ path: '/adhkar/morning', now: '2027-01-16T05:00+03:00' });
+
+  expect(screen.getByText(/^Today’s count starts at Fajr, 5:41/)).toBeOnTheScreen();
+});
