@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useDirection, useTheme, useTranslator } from '@/hooks/use-appearance';
 import { useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-store';
 
 import { createLinking } from './create-linking';
 import { RootStack } from './root-stack';
@@ -19,7 +20,11 @@ export function AppNavigation({ ignoresLaunchLink }: AppNavigationProps): ReactE
   const services = useServices();
   const direction = useDirection();
   const { scheme, background } = useTheme();
-  const linking = useMemo(() => createLinking(services), [services]);
+  const isOnboardingComplete = useSetting('isOnboardingComplete');
+  const linking = useMemo(
+    () => createLinking(services, isOnboardingComplete),
+    [services, isOnboardingComplete],
+  );
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

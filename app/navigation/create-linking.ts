@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 
 import { STAGES } from '@/lib/umrah/stage';
 import type { Services } from '@/services/services';
@@ -7,39 +7,35 @@ import type { RootStackParamList } from './routes';
 
 const URL_PREFIX = 'ashwat://';
 
-const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
-  // A linked screen opens above the tabs, so that Back has a destination.
-  initialRouteName: 'MainTabs',
-  screens: {
-    MainTabs: {
-      screens: {
-        Home: 'home',
-        UmrahGuide: 'umrah',
-        PrayerTimes: 'prayer-times',
-        Adhkar: { path: 'adhkar', screens: { Morning: 'morning', Evening: 'evening' } },
-      },
+const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
+  MainTabs: {
+    screens: {
+      Home: 'home',
+      UmrahGuide: 'umrah',
+      PrayerTimes: 'prayer-times',
+      Adhkar: { path: 'adhkar', screens: { Morning: 'morning', Evening: 'evening' } },
     },
-    Onboarding: 'onboarding',
-    Cities: 'cities',
-    StageDetail: `umrah/:stage(${STAGES.join('|')})`,
-    RoundsCounter: 'umrah/:stage(tawaf|sai)/counter',
-    VoluntaryTawaf: 'voluntary-tawaf',
-    UmrahCompletion: 'umrah-completion',
-    UmrahHistory: 'umrah-history',
-    Prohibitions: 'prohibitions',
-    WhatIf: 'what-if/:counter(tawaf|sai|voluntary-tawaf)?',
-    Miqat: 'miqat',
-    PersonalSupplications: 'my-supplications',
-    MonthTimetable: 'prayer-times/month',
-    CalculationSettings: 'settings/calculation',
-    Qibla: 'qibla',
-    Tasbih: 'tasbih',
-    TasbihHistory: 'tasbih/history',
-    Settings: 'settings',
-    About: 'settings/about',
-    AlertStatus: 'alerts',
-    WidgetGallery: 'widgets',
   },
+  Onboarding: 'onboarding',
+  Cities: 'cities',
+  StageDetail: `umrah/:stage(${STAGES.join('|')})`,
+  RoundsCounter: 'umrah/:stage(tawaf|sai)/counter',
+  VoluntaryTawaf: 'voluntary-tawaf',
+  UmrahCompletion: 'umrah-completion',
+  UmrahHistory: 'umrah-history',
+  Prohibitions: 'prohibitions',
+  WhatIf: 'what-if/:counter(tawaf|sai|voluntary-tawaf)?',
+  Miqat: 'miqat',
+  PersonalSupplications: 'my-supplications',
+  MonthTimetable: 'prayer-times/month',
+  CalculationSettings: 'settings/calculation',
+  Qibla: 'qibla',
+  Tasbih: 'tasbih',
+  TasbihHistory: 'tasbih/history',
+  Settings: 'settings',
+  About: 'settings/about',
+  AlertStatus: 'alerts',
+  WidgetGallery: 'widgets',
 };
 
 function convertPathToUrl(path: string): string {
@@ -47,10 +43,14 @@ function convertPathToUrl(path: string): string {
 }
 
 /** Routes both `ashwat://` URLs and taps on alerts. */
-export function createLinking({ links, alertScheduler }: Services): LinkingOptions<RootStackParamList> {
+export function createLinking(
+  { links, alertScheduler }: Services,
+  isOnboardingComplete: boolean,
+): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [URL_PREFIX],
-    config: LINK_CONFIG,
+    // A linked screen opens above the first screen, so that Back has a destination.
+    config: { initialRouteName: isOnboardingComplete ? 'MainTabs' : 'Onboarding', screens: SCREEN_PATHS },
     getInitialURL() {
       const alertPath = alertScheduler.getLaunchLink();
       return alertPath ? convertPathToUrl(alertPath) : links.getLaunchUrl();

@@ -1,5 +1,6 @@
-import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Modal } from 'react-native';
 
 import { LINK_PATHS } from '@/tests/support/link-paths';
 import { advanceTime, pressButton, pressByRole, renderApp } from '@/tests/support/render-app';
@@ -75,6 +76,33 @@ describe('navigation', () => {
     await renderApp({ path: '/tasbih', settings: null });
 
     expect(screen.getByTestId('onboarding-pick-city')).toBeOnTheScreen();
+  });
+
+  test('Back from a City Picker linked before onboarding leads to onboarding', async () => {
+    await renderApp({ path: '/cities', settings: { isOnboardingComplete: false } });
+
+    await pressButton('Back');
+
+    expect(screen.getByTestId('onboarding-pick-city')).toBeOnTheScreen();
+  });
+
+  test('a sheet does not cover a screen that a link opens', async () => {
+    const { services } = await renderApp({ path: '/settings' });
+    await pressButton('Clear all data');
+
+    act(() => services.links.openUrl('ashwat://miqat'));
+    await advanceTime();
+
+    expect(screen.queryByText('Clear all data?', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("Android's back button closes a sheet", async () => {
+    await renderApp({ path: '/settings' });
+    await pressButton('Clear all data');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByText('Clear all data?')).toBeNull();
   });
 
   test('a URL opened while the app runs shows its screen', async () => {
