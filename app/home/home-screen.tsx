@@ -8,6 +8,7 @@ import { PrayerHero } from '@/app/prayer-times/prayer-hero';
 import { UmrahSummaryCard } from '@/app/umrah/umrah-summary-card';
 import { LocationNotice } from '@/components/location-notice';
 import { Screen } from '@/components/ui/screen';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocationRefresh } from '@/hooks/use-location-refresh';
 
 import { HomeHeader } from './home-header';
@@ -15,9 +16,12 @@ import { HomeShortcuts } from './home-shortcuts';
 
 export function HomeScreen(): ReactElement {
   const pullToRefresh = useLocationRefresh();
+  // There the header wraps onto several lines, so it scrolls with the content.
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
-    <Screen header={<HomeHeader />} pullToRefresh={pullToRefresh}>
+    <Screen header={!isNarrowLayout && <HomeHeader />} pullToRefresh={pullToRefresh}>
+      {isNarrowLayout && <HomeHeader />}
       <PrayerHero />
       <LocationNotice />
       <OfficialTimesOffer />
