@@ -1,3 +1,6 @@
+import type { Services } from '@/services/services';
+import type { TimeSettings } from '@/services/system-settings/system-settings';
+
 import { createFakeAlertScheduler } from '@/dev/fakes/create-fake-alert-scheduler';
 import { createFakeClock } from '@/dev/fakes/create-fake-clock';
 import { createFakeCompass } from '@/dev/fakes/create-fake-compass';
@@ -12,8 +15,6 @@ import {
   createFakeScreenReader,
   createFakeSystemSettings,
 } from '@/dev/fakes/simple-fakes';
-import type { Services } from '@/services/services';
-import type { TimeSettings } from '@/services/system-settings/system-settings';
 
 /** `now`, `location`, `alerts`, `heading` and `widgets` take the values of the preview's query parameters. */
 export type FakeServiceOptions = {

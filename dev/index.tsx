@@ -1,10 +1,11 @@
 import { registerRootComponent } from 'expo';
-
+import { enableScreens } from 'react-native-screens';
 import { AppRoot } from '@/app/app-root';
-import { injectStorageFault } from '@/dev/fakes/inject-storage-fault';
 import { createDeviceAppState } from '@/services/app-state/create-device-app-state';
 import { createDeviceStorage } from '@/services/storage/create-device-storage';
 import { createAppStore } from '@/store/create-app-store';
+
+import { injectStorageFault } from '@/dev/fakes/inject-storage-fault';
 
 import { createFakeServices } from './create-fake-services';
 import { PreviewDirection } from './preview-direction';
@@ -19,6 +20,8 @@ const services = {
 };
 const store = createAppStore(services);
 
+// Hides the inactive tabs, as a phone does by default.
+enableScreens();
 Object.assign(globalThis, { devServices: services });
 
 registerRootComponent(() => (

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-
 import { getTextDirection } from '@/lib/text/language';
 import type { AppStore } from '@/store/create-app-store';
 import { selectSettings } from '@/store/settings/settings-slice';
@@ -11,6 +10,7 @@ const PHONE_PARITY_CSS = `
   [dir='rtl'] [style*='text-align: left']:not(input, textarea) { text-align: right !important; }
   [dir='rtl'] [style*='text-align: right']:not(input, textarea) { text-align: left !important; }
   input, textarea { outline: none; line-height: 1.6 !important; }
+  input::placeholder { line-height: 1.6; overflow: visible !important; }
 `;
 
 /** react-native-web takes its layout direction from the `dir` attribute, not from the `direction` style. */

@@ -19,7 +19,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your counts and settings are kept. Go back to Home and carry on.',
+    message: 'Your counts and settings are kept. If this keeps happening, check the phone’s date and time.',
     action: 'Back to Home',
   },
   tabs: { home: 'Home', umrah: 'Umrah', prayerTimes: 'Prayers', adhkar: 'Adhkar' },

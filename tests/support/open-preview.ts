@@ -14,7 +14,7 @@ export async function openPreview(
   path: string,
   { settings, records, ...parameters }: PreviewOptions = {},
 ): Promise<void> {
-  await page.addInitScript(
+  const seedScript = await page.addInitScript(
     (entries) => {
       if (localStorage.length === 0) entries.forEach(([key, text]) => localStorage.setItem(key, text));
     },
@@ -22,4 +22,5 @@ export async function openPreview(
   );
   await page.goto(`${path}?${new URLSearchParams({ now: DEFAULT_NOW, ...parameters })}`);
   await page.getByRole('heading').first().waitFor();
+  await seedScript.dispose();
 }
