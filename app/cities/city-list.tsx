@@ -7,11 +7,11 @@ import { SPACING } from '@/constants/layout';
 import { useLanguage, useTranslator } from '@/hooks/use-appearance';
 import { getLocalizedName } from '@/lib/location/cities';
 import { listPickerItems, type PickerItem } from '@/lib/location/list-picker-items';
+import { SearchResultList } from '@/components/ui/search-result-list';
 
 import { CityRow } from './city-row';
 import { CityShortcuts } from './city-shortcuts';
 import { GpsOption } from './gps-option';
-import { SearchResultList } from '@/components/ui/search-result-list';
 
 type CityListProps = { query: string; onSelectCity(cityId: string): void; onLocated(): void };
 

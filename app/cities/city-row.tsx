@@ -7,9 +7,9 @@ import { RADIUS } from '@/constants/layout';
 import { useLanguage, useTheme } from '@/hooks/use-appearance';
 import { getCityAreaName, getLocalizedName } from '@/lib/location/cities';
 import type { CityItem } from '@/lib/location/list-picker-items';
+import { Divider } from '@/components/ui/divider';
 
 import { useChosenCity } from './use-chosen-city';
-import { Divider } from '@/components/ui/divider';
 
 type CityRowProps = CityItem & { onSelect(cityId: string): void };
 

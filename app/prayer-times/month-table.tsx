@@ -8,9 +8,9 @@ import { useTheme, useTranslator } from '@/hooks/use-appearance';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import type { TimetableDescription } from '@/lib/prayer-times/describe-timetable';
 import { PRAYER_TIME_NAMES } from '@/lib/prayer-times/prayer-day';
+import { Divider } from '@/components/ui/divider';
 
 import { MonthRow } from './month-row';
-import { Divider } from '@/components/ui/divider';
 
 function ColumnHeadings(): ReactElement {
   const t = useTranslator();

@@ -16,10 +16,10 @@ import { getCalculationLabel } from '@/lib/prayer-times/get-calculation-label';
 import { MS_PER_MINUTE } from '@/lib/time/units';
 import { selectCalculationOptions } from '@/store/calculation/calculation-slice';
 import { selectPrayerDayCalculator } from '@/store/prayer-times/prayer-times-selectors';
+import { HeroCard } from '@/components/ui/hero-card';
 
 import { FastTimes } from './fast-times';
 import { NextPrayerSummary } from './next-prayer-summary';
-import { HeroCard } from '@/components/ui/hero-card';
 
 /** The next prayer with its countdown, today's five prayers and the Ramadan fast. Empty without a location. */
 export function PrayerHero(): ReactElement | null {

@@ -9,10 +9,10 @@ import { SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTranslator } from '@/hooks/use-appearance';
 import type { RulingGroup, RulingRow } from '@/lib/content/prohibitions';
+import { SearchResultList } from '@/components/ui/search-result-list';
 
 import { GroupShortcuts } from './group-shortcuts';
 import { RulingCard } from './ruling-card';
-import { SearchResultList } from '@/components/ui/search-result-list';
 
 type RulingListProps = { query: string; rows: RulingRow[]; onClearSearch(): void };
 

@@ -10,9 +10,9 @@ import { listUnfinishedStagesBefore } from '@/lib/umrah/stage-progress';
 import { countCompletedRounds } from '@/lib/umrah/umrah-session';
 import { completeIhramAtSessionStart, completeStage } from '@/store/umrah/session-thunks';
 import { selectActiveSession } from '@/store/umrah/umrah-selectors';
+import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 
 import { SkippedStagesDialog } from './skipped-stages-dialog';
-import { StartUmrahSheet } from '@/components/umrah/start-umrah-sheet';
 
 /** Asks first when no session is active, when fewer than seven rounds are counted, or when Tahallul would skip a stage. */
 export function MarkDoneButton({ stage }: { stage: Stage }): ReactElement {

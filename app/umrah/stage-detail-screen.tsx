@@ -10,10 +10,10 @@ import { useAppSelector } from '@/hooks/use-store';
 import { STAGES } from '@/lib/umrah/stage';
 import { getStageStatus } from '@/lib/umrah/stage-progress';
 import { selectCurrentSession } from '@/store/umrah/umrah-selectors';
+import { SaiOrderWarning } from '@/components/umrah/sai-order-warning';
 
 import { StageActions } from './stage-actions';
 import { StageSections } from './stage-sections';
-import { SaiOrderWarning } from '@/components/umrah/sai-order-warning';
 
 export function StageDetailScreen({ route }: RootScreenProps<'StageDetail'>): ReactElement {
   const { stage } = route.params;

@@ -10,9 +10,9 @@ import { filterByAudience } from '@/lib/content/audience';
 import { getSourceLabel } from '@/lib/content/sources';
 import { getStageContent } from '@/lib/content/umrah-content';
 import type { Stage } from '@/lib/umrah/stage';
+import { GuidanceList } from '@/components/umrah/guidance-list';
 
 import { GuideLinks } from './guide-links';
-import { GuidanceList } from '@/components/umrah/guidance-list';
 
 export function StageSections({ stage }: { stage: Stage }): ReactElement {
   const t = useTranslator();

@@ -10,10 +10,10 @@ import { isCountedStage } from '@/lib/umrah/stage';
 import { findCurrentStage } from '@/lib/umrah/stage-progress';
 import { countCompletedRounds } from '@/lib/umrah/umrah-session';
 import { selectActiveSession } from '@/store/umrah/umrah-selectors';
+import { RoundSegments } from '@/components/umrah/round-segments';
 
 import { StartUmrahButton } from './start-umrah-button';
 import { SummaryHeading } from './summary-heading';
-import { RoundSegments } from '@/components/umrah/round-segments';
 
 /** The current stage of the active session with a way back into it, or the button that starts a session. */
 export function UmrahSummaryCard(): ReactElement {

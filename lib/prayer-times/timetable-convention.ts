@@ -1,8 +1,8 @@
 import { MINUTES_PER_DAY } from '@/lib/time/units';
+import { SAUDI_TIME_ZONE } from '@/lib/time/time-zone';
 
 import type { MethodId } from './calculation-methods';
 import type { SolarDay } from './solar-day';
-import { SAUDI_TIME_ZONE } from '@/lib/time/time-zone';
 
 const SAUDI_UTC_OFFSET_MINUTES = 180;
 const SECOND_IN_MINUTES = 1 / 60;

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { createDeviceAlertScheduler } from '@/services/alert-scheduler/create-device-alert-scheduler';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
