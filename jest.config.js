@@ -1,8 +1,10 @@
-const ESM_PACKAGES = [
-  '(jest-)?react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+const BABEL_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo'];
+
+// These have no Flow types, and esbuild converts them in a fraction of Babel's time.
+const ESBUILD_PACKAGES = [
+  'react-native-reanimated',
+  'react-native-gesture-handler',
+  'react-native-svg',
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
@@ -31,7 +33,11 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.tsx', '<rootDir>/tests/services/**/*.test.ts'],
     moduleNameMapper: pathAlias,
-    transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.*\\.m?[jt]sx?$`]:
+        '<rootDir>/tests/support/esbuild-transformer.js',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/set-up-native-environment.ts'],
   };
 }
@@ -39,6 +45,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first test of a file also pays for Babel's transform of the screens that it opens.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which on two cores runs every file in sequence.
+  maxWorkers: '100%',
   projects: [
     createNodeProject(
       'node',

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { createFakeServices } from '@/dev/create-fake-services';
 import { createMemoryStorage } from '@/dev/fakes/create-memory-storage';
+import { createAppStore } from '@/store/create-app-store';
 
-import { advanceTimers, createTestStore } from './create-test-store';
+import { advanceTimers } from './create-test-store';
 
 const writeBehaviourArbitrary = fc.record({
   // Unequal delays reorder the writes that are in progress together.
@@ -36,7 +38,7 @@ function createFaultyStorage(storedTexts, writeBehaviours, onWriteResolved) {
 }
 
 /**
- * Runs a scenario on the real store and ends it with a restart. A restart is a kill: a write in progress
+ * Needs fake timers. Runs a scenario on the real store and ends it with a restart. A restart is a kill: a write in progress
  * never completes. The `on…` callbacks observe the run.
  */
 export async function runScenario({ steps, writeBehaviours }, { actions, storedTexts, ...observers }) {
@@ -46,13 +48,12 @@ export async function runScenario({ steps, writeBehaviours }, { actions, storedT
 
   async function launchStore() {
     jest.clearAllTimers();
-    const { store } = createTestStore({ storedTexts, wrapServices: () => ({ storage }) });
+    const store = createAppStore({ ...createFakeServices({}), storage });
     await store.load();
     await observers.onLaunch?.(store);
     return store;
   }
 
-  jest.useFakeTimers();
   let store = await launchStore();
   for (const step of [...steps, 'restart']) {
     if (step === 'restart') {

@@ -35,6 +35,8 @@ const TASBIH = {
 
 const scenarioArbitrary = createScenarioArbitrary(['count', 'count', 'count', 'count', 'undo', 'reset']);
 
+beforeAll(() => jest.useFakeTimers());
+
 function assertForScenarios({ records, actions }, createObservers) {
   const property = fc.asyncProperty(scenarioArbitrary, (scenario) => {
     const storedTexts = createStoredTexts({ records });
