@@ -11,7 +11,7 @@ test('settings', async ({ open, capture, scroll }) => {
   await capture('settings-end');
 });
 
-test('clear all data', async ({ open, capture, page, t }) => {
+test('clear all data', async ({ open, capture, scroll, page, t }) => {
   await open('/settings', {
     storage: 'write-error',
     records: { 'umrah/current': createUmrahSession('session', 0) },
@@ -19,6 +19,7 @@ test('clear all data', async ({ open, capture, page, t }) => {
   await page.getByRole('button', { name: t('settings.clear.row') }).click();
   await capture('settings-clear');
   await page.getByRole('button', { name: t('settings.clear.confirm') }).click();
+  await scroll();
   await capture('settings-clear-failed');
 });
 

@@ -16,6 +16,7 @@ export type RecordStore = {
   readCollection<Value>(keyPrefix: string, schema: RecordSchema<Value>): Promise<Value[]>;
   write(key: string, value: unknown): void;
   remove(key: string): void;
+  /** Removes every key and drops the pending writes. When it rejects, the pending writes continue. */
   clear(): Promise<void>;
 };
 
@@ -24,7 +25,7 @@ export function createRecordStore(
   onOverdueChange: (hasOverdueWrites: boolean) => void,
 ): RecordStore {
   const queuesByGroup = new Map<string, WriteQueue>();
-  let writeCount = 0;
+  let isClearing = false;
 
   function reportOverdueWrites(): void {
     onOverdueChange([...queuesByGroup.values()].some((queue) => queue.isOverdue()));
@@ -32,7 +33,9 @@ export function createRecordStore(
 
   function getQueue(key: string): WriteQueue {
     const [group = key] = key.split('/');
-    const queue = queuesByGroup.get(group) ?? createWriteQueue(storage, reportOverdueWrites);
+    const queue =
+      queuesByGroup.get(group) ??
+      createWriteQueue(storage, { isPaused: () => isClearing, onOverdueChange: reportOverdueWrites });
     queuesByGroup.set(group, queue);
     return queue;
   }
@@ -59,17 +62,17 @@ export function createRecordStore(
     return value;
   }
 
-  function enqueueWrite(key: string, text: string | null): void {
-    writeCount += 1;
-    getQueue(key).enqueue({ key, text });
-  }
-
   async function clear(): Promise<void> {
-    const initialWriteCount = writeCount;
-    await Promise.all([...queuesByGroup.values()].map((queue) => queue.discard()));
-    await storage.multiRemove(await storage.getAllKeys());
-    // A write that arrived meanwhile, such as a GPS fix, would bring its record back.
-    if (writeCount !== initialWriteCount) await clear();
+    // The queues pause, because a write that arrives meanwhile, such as a GPS fix, would bring its record back.
+    isClearing = true;
+    try {
+      await Promise.all([...queuesByGroup.values()].map((queue) => queue.waitForActiveWrite()));
+      await storage.multiRemove(await storage.getAllKeys());
+      queuesByGroup.forEach((queue) => queue.discardPendingWrites());
+    } finally {
+      isClearing = false;
+      queuesByGroup.forEach((queue) => queue.resume());
+    }
   }
 
   return {
@@ -86,8 +89,8 @@ export function createRecordStore(
         .map(([key, text]) => parseOrQuarantine(key, text, schema))
         .filter((value) => value !== null);
     },
-    write: (key, value) => enqueueWrite(key, serializeRecord(value)),
-    remove: (key) => enqueueWrite(key, null),
+    write: (key, value) => getQueue(key).enqueue({ key, text: serializeRecord(value) }),
+    remove: (key) => getQueue(key).enqueue({ key, text: null }),
     clear,
   };
 }

@@ -12,12 +12,24 @@ export type WriteQueue = {
   getPendingWrites(): Write[];
   /** True once a write has failed or the queue has been busy for too long, until the queue is empty. */
   isOverdue(): boolean;
-  /** Drops the writes that have not started and resolves when the active one has settled. */
-  discard(): Promise<void>;
+  /** Resolves when the write in progress, if any, has settled. */
+  waitForActiveWrite(): Promise<void>;
+  discardPendingWrites(): void;
+  /** Continues after `isPaused` has become false. */
+  resume(): void;
+};
+
+type WriteQueueOptions = {
+  /** No write starts while it returns true. */
+  isPaused(): boolean;
+  onOverdueChange(): void;
 };
 
 /** Applies writes one at a time, in order, and retries a failed write until it succeeds. */
-export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () => void): WriteQueue {
+export function createWriteQueue(
+  storage: KeyValueStorage,
+  { isPaused, onOverdueChange }: WriteQueueOptions,
+): WriteQueue {
   let pendingWrites: Write[] = [];
   let activeAttempt: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -46,6 +58,7 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
   }
 
   function startNextWrite(): void {
+    if (activeAttempt || isPaused()) return;
     clearTimeout(retryTimer);
     const [write] = pendingWrites;
     if (!write) return markIdle();
@@ -68,14 +81,14 @@ export function createWriteQueue(storage: KeyValueStorage, onOverdueChange: () =
       if (pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
       pendingWrites.push(write);
       slowWriteTimer ??= setTimeout(() => setOverdue(true), SLOW_WRITE_THRESHOLD_MS);
-      if (!activeAttempt) startNextWrite();
+      startNextWrite();
     },
     getPendingWrites: () => [...pendingWrites],
     isOverdue: () => isOverdue,
-    async discard() {
+    waitForActiveWrite: () => activeAttempt ?? Promise.resolve(),
+    discardPendingWrites() {
       pendingWrites = [];
-      await activeAttempt;
-      if (pendingWrites.length === 0) markIdle();
     },
+    resume: startNextWrite,
   };
 }

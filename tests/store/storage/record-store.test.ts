@@ -28,7 +28,7 @@ function setUpRecordStore(initialTexts = {}) {
     setItem.mockRejectedValueOnce(new Error('Disk full.'));
   }
 
-  return { recordStore, storedTexts, setItem, onOverdueChange, delayNextWrite, failNextWrite };
+  return { recordStore, storage, storedTexts, setItem, onOverdueChange, delayNextWrite, failNextWrite };
 }
 
 describe('writing', () => {
@@ -171,6 +171,18 @@ describe('clearing', () => {
     await Promise.all([clearing, advanceTimers(500)]);
 
     expect(storedTexts.size).toBe(0);
+  });
+
+  test('a failed write is still retried when clear fails', async () => {
+    const { recordStore, storage, storedTexts, failNextWrite } = setUpRecordStore();
+    jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('Disk error.'));
+    failNextWrite();
+    recordStore.write('a/current', { count: 5 });
+
+    await expect(recordStore.clear()).rejects.toThrow('Disk error.');
+    await advanceTimers(RETRY_DELAY_MS);
+
+    expect(readStoredValue(storedTexts, 'a/current')).toEqual({ count: 5 });
   });
 
   test('a failed write is not retried after clear', async () => {
