@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/use-appearance';
 
 const HOLD_DURATION_MS = 400;
-const PRESS_RETENTION_OFFSET = 40;
 
 type HoldTargetProps = {
   /** Spoken by screen readers. */
@@ -29,7 +28,8 @@ export function HoldTarget({
   const [isHeld, setIsHeld] = useState(false);
   const handleHold = useEffectEvent(onHold);
 
-  // onLongPress is cancelled by 10 pt of movement, which the thumb of a walking pilgrim easily exceeds.
+  // One touch is one hold, however it moves. Pressable would cancel a long press after 10 pt of drift, which the
+  // thumb of a walking pilgrim easily exceeds.
   useEffect(() => {
     if (!isHeld) return;
     const timer = setTimeout(() => handleHold(), holdDurationMs);
@@ -41,13 +41,15 @@ export function HoldTarget({
   }
 
   return (
-    <Pressable
+    <View
+      accessible
       role="button"
       aria-label={label}
-      disabled={disabled}
-      pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      onPressIn={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
+      aria-disabled={disabled}
+      onStartShouldSetResponder={() => !disabled}
+      onResponderGrant={() => setIsHeld(true)}
+      onResponderRelease={() => setIsHeld(false)}
+      onResponderTerminate={() => setIsHeld(false)}
       // VoiceOver calls onAccessibilityTap, and TalkBack performs the `activate` action.
       onAccessibilityTap={handleScreenReaderTap}
       accessibilityActions={[{ name: 'activate', label }]}
@@ -55,6 +57,6 @@ export function HoldTarget({
       style={[style, isHeld && { backgroundColor: colors.accentSurface }]}
     >
       {children}
-    </Pressable>
+    </View>
   );
 }

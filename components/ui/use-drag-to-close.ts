@@ -18,9 +18,9 @@ export function useDragToClose(onClose: () => void): {
   const gesture = Gesture.Pan()
     .activeOffsetY(ACTIVATION_DISTANCE)
     .onUpdate(({ translationY }) => offset.set(translationY))
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY }, wasReleased) => {
       offset.set(withSpring(0, PRESS_SPRING));
-      if (translationY > CLOSING_DISTANCE) scheduleOnRN(onClose);
+      if (wasReleased && translationY > CLOSING_DISTANCE) scheduleOnRN(onClose);
     });
 
   return { gesture, dragStyle };
