@@ -19,6 +19,7 @@ import { CounterHeader } from './counter-header';
 import { FullScreenCounter } from './full-screen-counter';
 import { RoundInProgress } from './round-in-progress';
 import { StaleTawafQuestion } from './stale-tawaf-question';
+import { useStaleCount } from './use-stale-count';
 
 export function CounterView({ counterId }: { counterId: CounterId }): ReactElement {
   const t = useTranslator();
@@ -27,6 +28,7 @@ export function CounterView({ counterId }: { counterId: CounterId }): ReactEleme
   const canCount = useAppSelector((state) => selectCanCount(state, counterId));
   const [overlay, setOverlay] = useState<'start' | 'start-and-count' | 'full-screen' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const { isStale, keepCount } = useStaleCount(counterId);
   const isComplete = roundCount === ROUNDS_PER_RITE;
 
   // The counter stays mounted under the screens that it opens, so the display stays on there too.
@@ -62,7 +64,7 @@ export function CounterView({ counterId }: { counterId: CounterId }): ReactEleme
             increment={{
               testID: 'round-increment',
               label: t('counter.increment'),
-              disabled: isComplete,
+              disabled: isComplete || isStale,
               onPress: canCount ? incrementCount : () => setOverlay('start-and-count'),
             }}
             undo={{
@@ -75,16 +77,15 @@ export function CounterView({ counterId }: { counterId: CounterId }): ReactEleme
       >
         <View style={[styles.body, isComplete && styles.completedBody]}>
           <CounterDial counterId={counterId} roundCount={roundCount} />
-          {isComplete ? (
-            <CompletionSheet counterId={counterId} />
-          ) : (
-            <RoundInProgress counterId={counterId} roundCount={roundCount} />
-          )}
+          {isComplete && <CompletionSheet counterId={counterId} />}
+          {isStale && <StaleTawafQuestion roundCount={roundCount} onKeepCount={keepCount} />}
+          {!isComplete && !isStale && <RoundInProgress counterId={counterId} roundCount={roundCount} />}
         </View>
       </Screen>
       {/* Outside Screen, whose content remounts at round 7. */}
-      {overlay === 'full-screen' && <FullScreenCounter counterId={counterId} onExit={closeOverlay} />}
-      {overlay === null && counterId === 'voluntary-tawaf' && <StaleTawafQuestion />}
+      {overlay === 'full-screen' && !isStale && (
+        <FullScreenCounter counterId={counterId} onExit={closeOverlay} />
+      )}
       {overlay === 'start' && <StartUmrahSheet onClose={closeOverlay} />}
       {overlay === 'start-and-count' && <StartUmrahSheet onStarted={incrementCount} onClose={closeOverlay} />}
     </>

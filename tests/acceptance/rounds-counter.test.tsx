@@ -133,6 +133,7 @@ test('the display stays on under My supplications, until the counter closes', as
 test("a voluntary Tawaf ends without offering Sa'i", async () => {
   await renderApp({
     path: '/voluntary-tawaf',
+    now: '2027-01-15T08:35+03:00',
     records: { 'umrah/voluntary-tawaf': createSession({ tawafRoundCount: 6 }).roundLogs.tawaf },
   });
 
@@ -162,6 +163,22 @@ describe('a voluntary Tawaf left at 3 at 08:15', () => {
     await pressButton(answer);
 
     expectCount(expectedCount);
+    expect(getButton('Round completed')).toBeEnabled();
+  });
+
+  test('stops counting once it has been left open overnight, in full screen too', async () => {
+    const { services } = await renderApp({
+      path: '/voluntary-tawaf',
+      records,
+      now: '2027-01-15T09:15+03:00',
+    });
+    await pressButton('Full-screen counting');
+
+    services.clock.setTime('2027-01-16T09:15+03:00');
+    await advanceTime(60_000);
+
+    expect(screen.queryByText('Hold anywhere to count a round')).toBeNull();
+    expect(getButton('Round completed')).toBeDisabled();
   });
 });
 
