@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.hero,
   },
-  increment: { flex: 1, paddingVertical: SPACING.xs },
+  increment: { flex: 1, paddingBottom: SPACING.sm },
   // Digits have no descender, so the label moves up into the line's empty space.
   symbol: { marginBottom: -SPACING.sm },
   undo: { minWidth: 84, gap: SPACING.xs },

@@ -48,7 +48,19 @@ export function TasbihScreen(): ReactElement {
     // Not scrollable: a scroll view would cancel a tap whose finger slips, and the count would be lost.
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('tasbih.title')} actions={historyButton} />}
+      header={
+        <View>
+          <ScreenHeader title={t('tasbih.title')} actions={historyButton} />
+          {toastTarget !== null && (
+            <View style={styles.toast}>
+              <Toast
+                message={t('tasbih.targetReached', { target: toastTarget })}
+                onDismiss={() => setToastTarget(null)}
+              />
+            </View>
+          )}
+        </View>
+      }
       footer={<TasbihControls onCount={handleCount} />}
     >
       <View style={styles.content}>
@@ -58,14 +70,6 @@ export function TasbihScreen(): ReactElement {
           <TasbihResetButton />
         </View>
         <TasbihRing onCount={handleCount} />
-        {toastTarget !== null && (
-          <View style={styles.toast}>
-            <Toast
-              message={t('tasbih.targetReached', { target: toastTarget })}
-              onDismiss={() => setToastTarget(null)}
-            />
-          </View>
-        )}
       </View>
     </Screen>
   );
@@ -74,6 +78,6 @@ export function TasbihScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   options: { flexDirection: 'row', gap: SPACING.sm },
-  // Over the phrase, where it hides neither the count nor Reset.
-  toast: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg, pointerEvents: 'none' },
+  // Over the header, where it hides neither the phrase, the count nor Reset.
+  toast: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

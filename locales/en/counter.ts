@@ -31,7 +31,7 @@ export const counter = {
   },
   stale: {
     title: 'Is this a new Tawaf?',
-    message: 'The counter still shows {{roundCount}} of 7 from more than three hours ago.',
+    message: 'The count of {{roundCount}} is more than three hours old.',
     confirm: 'Yes, start from 0',
   },
   rapid: {
