@@ -1,3 +1,5 @@
+export const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
+
 type ThemeColors = {
   text: string;
   textSecondary: string;

@@ -4,9 +4,10 @@ import { LanguageSwitch } from '@/components/language-switch';
 import { ListGroup } from '@/components/ui/list-group';
 import { StaticRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { THEME_PREFERENCES } from '@/constants/theme';
 import { useTranslator } from '@/hooks/use-appearance';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { FONT_SCALES, THEME_PREFERENCES } from '@/store/settings/settings-schema';
+import { FONT_SCALES } from '@/store/settings/settings-schema';
 import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
 
 const FONT_SCALE_NAMES = { 1: 'normal', 2: 'large', 3: 'largest' } as const;

@@ -45,7 +45,7 @@ function buildDailyAlerts({ nowMs, location, preferences }: AlertPlanInput): Pla
  * if that crosses `nowMs`, the new time would repeat a delivered adhan or skip a pending one, so the
  * existing time stands. An existing alert that is just due stays too, as the system may deliver it late.
  */
-function selectCurrentAlerts(
+function filterCurrentAlerts(
   alerts: readonly PlannedAlert[],
   { nowMs, existingAlerts }: AlertPlanInput,
 ): PlannedAlert[] {
@@ -73,7 +73,7 @@ export function planAlerts(input: AlertPlanInput): PlannedAlert[] {
   const { flightLandingAtMs, testAlertAtMs, pendingAlertLimit } = input;
   const t = getTranslator(input.preferences.language);
 
-  const oneOffAlerts = selectCurrentAlerts(
+  const oneOffAlerts = filterCurrentAlerts(
     [
       ...(flightLandingAtMs === null ? [] : buildFlightAlerts(flightLandingAtMs, t)),
       ...(testAlertAtMs === null ? [] : [buildTestAlert(testAlertAtMs, t)]),
@@ -81,7 +81,7 @@ export function planAlerts(input: AlertPlanInput): PlannedAlert[] {
     input,
   );
 
-  const candidates = sortByTime(selectCurrentAlerts(buildDailyAlerts(input), input));
+  const candidates = sortByTime(filterCurrentAlerts(buildDailyAlerts(input), input));
   const renewalAlertCount = 1;
   const dailyAlerts = [
     ...candidates.filter(({ channel }) => channel === 'adhan'),

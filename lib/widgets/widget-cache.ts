@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { THEME_PREFERENCES } from '@/constants/theme';
 import { PRAYER_TIME_NAMES, type PrayerDay, type PrayerDayCalculator } from '@/lib/prayer-times/prayer-day';
 import { LANGUAGES, type Language } from '@/lib/text/language';
 import { addDays } from '@/lib/time/civil-date';
@@ -7,10 +8,10 @@ import { getCivilDate } from '@/lib/time/time-zone';
 
 const FUTURE_DAY_COUNT = 30;
 
-const instantSchema = v.pipe(v.string(), v.isoTimestamp());
+const isoInstantSchema = v.pipe(v.string(), v.isoTimestamp());
 
 const prayerDaySchema: v.GenericSchema<PrayerDay> = v.object({
-  ...v.entriesFromList(PRAYER_TIME_NAMES, instantSchema),
+  ...v.entriesFromList(PRAYER_TIME_NAMES, isoInstantSchema),
   date: v.pipe(v.string(), v.isoDate()),
   lat: v.number(),
   lng: v.number(),
@@ -23,7 +24,7 @@ export const widgetCacheSchema = v.object({
   prayerDays: v.array(prayerDaySchema),
   locationName: v.string(),
   language: v.picklist(LANGUAGES),
-  theme: v.picklist(['system', 'dark', 'light']),
+  theme: v.picklist(THEME_PREFERENCES),
   uses24HourClock: v.boolean(),
   hijriOffsetDays: v.number(),
 });

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
+import { THEME_PREFERENCES } from '@/constants/theme';
 import { PILGRIMS } from '@/lib/content/audience';
 import { LOCATION_MODES } from '@/lib/location/location-settings';
 import { LANGUAGES } from '@/lib/text/language';
 import { isTimeZone } from '@/lib/time/is-time-zone';
 
 export const FONT_SCALES = [1, 2, 3] as const;
-export const THEME_PREFERENCES = ['system', 'dark', 'light'] as const;
 export const PRE_REMINDER_MINUTES = [0, 5, 10, 15] as const;
 
 export const settingsSchema = v.object({

@@ -1,8 +1,6 @@
 import { advanceTimers, openTestStore } from './create-test-store';
 
-export const MAGHRIB_ID = 'adhan-2027-01-15-maghrib';
 export const MAKKAH_MAGHRIB = new Date('2027-01-15T18:00+03:00');
-export const ALL_REMINDERS = { preReminderMin: 10, adhkarReminders: true };
 export const NO_LOCATION = { cityId: null, lat: null, lng: null, tz: null };
 
 export async function openAlertsStore(options) {

@@ -9,14 +9,9 @@ import {
 } from '@/store/alerts/alert-thunks';
 import { flightLandingChanged } from '@/store/alerts/alerts-slice';
 import { chooseCity } from '@/store/location/location-thunks';
+import { ALL_REMINDERS, MAGHRIB_ID } from '@/tests/support/create-alert-plan';
 import { advanceTimers } from '@/tests/support/create-test-store';
-import {
-  ALL_REMINDERS,
-  findAlerts,
-  MAGHRIB_ID,
-  NO_LOCATION,
-  openAlertsStore,
-} from '@/tests/support/open-alerts-store';
+import { findAlerts, NO_LOCATION, openAlertsStore } from '@/tests/support/open-alerts-store';
 
 describe('permission', () => {
   test('opening the app does not ask for it', async () => {

@@ -9,15 +9,10 @@ import { refreshInBackground } from '@/store/refresh-in-background';
 import { settingsChanged } from '@/store/settings/settings-slice';
 import { clearAllData } from '@/store/storage/clear-all-data';
 import { countRound } from '@/store/umrah/counter-thunks';
+import { ALL_REMINDERS, MAGHRIB_ID } from '@/tests/support/create-alert-plan';
 import { advanceTimers, createTestStore } from '@/tests/support/create-test-store';
 import { MAKKAH_SETTINGS, readStoredValue, RIYADH_SETTINGS } from '@/tests/support/stored-records';
-import {
-  ALL_REMINDERS,
-  findAlerts,
-  MAGHRIB_ID,
-  MAKKAH_MAGHRIB,
-  openAlertsStore,
-} from '@/tests/support/open-alerts-store';
+import { findAlerts, MAKKAH_MAGHRIB, openAlertsStore } from '@/tests/support/open-alerts-store';
 
 /** Delays each scheduler call by 1 ms, so that other actions can happen during a run. */
 function delayCalls(scheduler) {
