@@ -78,3 +78,15 @@ test('before Fajr, the morning list says when the count of the new day starts', 
 
   expect(screen.getByText(/^Today’s count starts at Fajr, 5:41/)).toBeOnTheScreen();
 });
+
+test('in Oslo at 00:05, before Isha, Evening is current and keeps the progress of the 21st', async () => {
+  await renderApp({
+    path: '/adhkar',
+    now: '2027-06-22T00:05+02:00',
+    settings: { cityId: 'oslo' },
+    records: createAdhkarRecords('evening', 5, '2027-06-21'),
+  });
+
+  expect(screen.getByRole('tab', { name: 'Evening, now' })).toBeSelected();
+  expect(screen.getByText('5 of 23 done')).toBeOnTheScreen();
+});

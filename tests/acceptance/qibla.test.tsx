@@ -51,6 +51,16 @@ test('sensor noise causes no render', async () => {
   expect(screen.getByText('Turn right 24°').props).toBe(initialProps);
 });
 
+test('headings of 358 and 2 in turn never read as the far side of the dial', async () => {
+  const { services } = await renderQibla({ heading: '358' });
+
+  for (const magneticHeadingDegrees of [2, 358, 2, 358, 2]) {
+    act(() => services.compass.emitReading({ magneticHeadingDegrees, isAccurate: true }));
+
+    expect(screen.getByText(/^Turn right (11[5-9]|12[01])°$/)).toBeOnTheScreen();
+  }
+});
+
 test('low accuracy shows the calibration hint', async () => {
   await renderQibla({ heading: 'low-accuracy' });
 
