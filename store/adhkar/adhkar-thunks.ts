@@ -1,9 +1,8 @@
 import type { AdhkarItem } from '@/lib/adhkar/adhkar-items';
 import { getAdhkarScope, getItemCount, setItemCount } from '@/lib/adhkar/adhkar-progress';
 import type { AdhkarWindow } from '@/lib/adhkar/adhkar-window';
-import { getTranslator } from '@/locales/get-translator';
 import { triggerHaptic } from '@/store/device/device-thunks';
-import { selectSettings } from '@/store/settings/settings-slice';
+import { selectTranslator } from '@/store/settings/settings-slice';
 import type { AppThunk } from '@/store/store-types';
 
 import { selectAdhkarPeriod } from './adhkar-selectors';
@@ -19,7 +18,7 @@ function changeAdhkarCount(window: AdhkarWindow, item: AdhkarItem, delta: 1 | -1
 
     const record = setItemCount(progress, session, item, count);
     dispatch(adhkarRecordChanged({ scope: getAdhkarScope(window, item), record }));
-    const t = getTranslator(selectSettings(getState()).lang);
+    const t = selectTranslator(getState());
     services.screenReader.announce(t('adhkar.fraction', { done: count, total: item.repeat }));
     return count;
   };

@@ -1,6 +1,5 @@
 import { planAlerts } from '@/lib/alerts/plan-alerts';
-import { getTranslator } from '@/locales/get-translator';
-import { selectSettings } from '@/store/settings/settings-slice';
+import { selectTranslator } from '@/store/settings/settings-slice';
 import type { AppThunk, StoreDependencies } from '@/store/store-types';
 
 import { selectAlertPlanSettings } from './alert-selectors';
@@ -28,7 +27,7 @@ function synchronizeAlerts(): AppThunk<Promise<boolean>> {
       return applyAlertPlan([], [], services);
     }
 
-    const t = getTranslator(selectSettings(getState()).lang);
+    const t = selectTranslator(getState());
     await alertScheduler.registerChannels(t('alerts.channels', { returnObjects: true }));
 
     // The system's own list is the truth, so alerts left by an interrupted run are found too.

@@ -2,10 +2,9 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { getCity } from '@/lib/location/cities';
 import { applyFix, createCitySettings, type LocationSettings } from '@/lib/location/location-settings';
-import { getTranslator } from '@/locales/get-translator';
 import type { PositionResult } from '@/services/location/location';
 import { selectDeviceTimeZone, selectIsInForeground } from '@/store/device/device-slice';
-import { selectSettings, settingsChanged } from '@/store/settings/settings-slice';
+import { selectSettings, selectTranslator, settingsChanged } from '@/store/settings/settings-slice';
 import type { AppThunk } from '@/store/store-types';
 
 import {
@@ -71,9 +70,7 @@ export function switchToGps(): AppThunk<Promise<LocateOutcome>> {
 
     const failure = selectPositionFailure(getState());
     if (outcome === 'failure' && failure) {
-      screenReader.announce(
-        getTranslator(selectSettings(getState()).lang)(`location.failure.${failure}.title`),
-      );
+      screenReader.announce(selectTranslator(getState())(`location.failure.${failure}.title`));
     }
     return outcome;
   };

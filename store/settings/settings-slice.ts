@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { getTranslator } from '@/locales/get-translator';
+
 import type { Settings } from './settings-schema';
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -28,8 +30,9 @@ export const settingsSlice = createSlice({
   },
   selectors: {
     selectSettings: (settings) => settings,
+    selectTranslator: (settings) => getTranslator(settings.lang),
   },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-export const { selectSettings } = settingsSlice.selectors;
+export const { selectSettings, selectTranslator } = settingsSlice.selectors;

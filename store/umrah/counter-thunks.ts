@@ -9,9 +9,8 @@ import {
 } from '@/lib/umrah/round-logs';
 import type { CountedStage, CounterId } from '@/lib/umrah/stage';
 import { addRound, type UmrahSession, undoAllRounds, undoLastRound } from '@/lib/umrah/umrah-session';
-import { getTranslator } from '@/locales/get-translator';
 import { triggerHaptic } from '@/store/device/device-thunks';
-import { selectSettings } from '@/store/settings/settings-slice';
+import { selectTranslator } from '@/store/settings/settings-slice';
 import type { AppThunk } from '@/store/store-types';
 
 import { updateSession } from './session-thunks';
@@ -36,7 +35,7 @@ function updateCounter(counterId: CounterId, transition: CounterTransition): App
 
     const count = selectRoundCount(getState(), counterId);
     if (count === previousCount) return false;
-    const t = getTranslator(selectSettings(getState()).lang);
+    const t = selectTranslator(getState());
     const progress = t('counter.progress', { count });
     const isRapid = isLastCountRapid(selectRoundLogs(getState(), counterId));
     services.screenReader.announce(isRapid ? `${progress}. ${t('counter.rapid.message')}` : progress);
