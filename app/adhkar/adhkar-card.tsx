@@ -32,7 +32,7 @@ export function AdhkarCard({ item, onLayout, children }: AdhkarCardProps): React
         <View style={styles.source}>
           <SourceLabel label={getAdhkarSourceLabel(item.sourceIds, language)} />
         </View>
-        <Chip label={t('adhkar.repeat', { count: item.repeat })} />
+        <Chip label={t('recitation.repeat', { count: item.repeat })} />
       </View>
       {children}
     </Card>

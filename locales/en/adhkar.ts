@@ -10,8 +10,6 @@ export const adhkar = {
   progress: '{{done}} of {{total}} done',
   currentProgress: 'Now · {{progress}}',
   allDone: 'All done',
-  repeat_one: 'Once',
-  repeat_other: '{{count}} times',
   countItem: 'Count dhikr {{position}}, {{fraction}}',
   finishedItem: 'Dhikr {{position}} done, {{fraction}}',
   undoItem: 'Undo a count of dhikr {{position}}',
